@@ -1,0 +1,15 @@
+import type { LocalizedText } from '../../domain/language';
+
+export interface City {
+  /** Stored in the user's settings, so an existing id must not change. */
+  id: string;
+  name: LocalizedText;
+  /** Province for cities with `countryCode` CN, otherwise country or territory. */
+  region: LocalizedText;
+  /** ISO 3166-1 alpha-2. */
+  countryCode: string;
+  /** Decimal degrees, north positive, rounded to two decimals. */
+  lat: number;
+  /** Decimal degrees, east positive, rounded to two decimals. */
+  lon: number;
+}
