@@ -13,3 +13,16 @@ export interface City {
   /** Decimal degrees, east positive, rounded to two decimals. */
   lon: number;
 }
+
+type CityRow = readonly [
+  id: string,
+  nameEn: string,
+  nameZh: string,
+  lat: number,
+  lon: number,
+];
+
+/** Source format of the data files: the cities that share one region. */
+export interface CityGroup extends Pick<City, 'region' | 'countryCode'> {
+  cities: readonly CityRow[];
+}
