@@ -27,6 +27,7 @@ export const AFRICA: readonly CityGroup[] = [
     cities: [
       ['johannesburg', 'Johannesburg', '约翰内斯堡', -26.2, 28.05],
       ['cape-town', 'Cape Town', '开普敦', -33.92, 18.42],
+      ['durban', 'Durban', '德班', -29.86, 31.02],
     ],
   },
 ];

@@ -55,6 +55,13 @@ export const AMERICAS: readonly CityGroup[] = [
       ['seattle', 'Seattle', '西雅图', 47.61, -122.33],
       ['miami', 'Miami', '迈阿密', 25.76, -80.19],
       ['denver', 'Denver', '丹佛', 39.74, -104.99],
+      ['boston', 'Boston', '波士顿', 42.36, -71.06],
+      ['honolulu', 'Honolulu', '檀香山', 21.31, -157.86],
     ],
+  },
+  {
+    region: { en: 'Uruguay', zh: '乌拉圭' },
+    countryCode: 'UY',
+    cities: [['montevideo', 'Montevideo', '蒙得维的亚', -34.9, -56.19]],
   },
 ];

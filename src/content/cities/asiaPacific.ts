@@ -10,6 +10,7 @@ export const ASIA_PACIFIC: readonly CityGroup[] = [
       ['brisbane', 'Brisbane', '布里斯班', -27.47, 153.03],
       ['perth', 'Perth', '珀斯', -31.95, 115.86],
       ['adelaide', 'Adelaide', '阿德莱德', -34.93, 138.6],
+      ['hobart', 'Hobart', '霍巴特', -42.88, 147.33],
     ],
   },
   {
@@ -50,6 +51,7 @@ export const ASIA_PACIFIC: readonly CityGroup[] = [
     cities: [
       ['auckland', 'Auckland', '奥克兰', -36.85, 174.76],
       ['wellington', 'Wellington', '惠灵顿', -41.29, 174.78],
+      ['christchurch', 'Christchurch', '基督城', -43.53, 172.64],
     ],
   },
   {

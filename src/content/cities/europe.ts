@@ -7,6 +7,11 @@ export const EUROPE: readonly CityGroup[] = [
     cities: [['vienna', 'Vienna', '维也纳', 48.21, 16.37]],
   },
   {
+    region: { en: 'Denmark', zh: '丹麦' },
+    countryCode: 'DK',
+    cities: [['copenhagen', 'Copenhagen', '哥本哈根', 55.68, 12.57]],
+  },
+  {
     region: { en: 'France', zh: '法国' },
     countryCode: 'FR',
     cities: [['paris', 'Paris', '巴黎', 48.86, 2.35]],
@@ -57,12 +62,20 @@ export const EUROPE: readonly CityGroup[] = [
   {
     region: { en: 'Spain', zh: '西班牙' },
     countryCode: 'ES',
-    cities: [['madrid', 'Madrid', '马德里', 40.42, -3.7]],
+    cities: [
+      ['madrid', 'Madrid', '马德里', 40.42, -3.7],
+      ['barcelona', 'Barcelona', '巴塞罗那', 41.39, 2.17],
+    ],
   },
   {
     region: { en: 'Sweden', zh: '瑞典' },
     countryCode: 'SE',
     cities: [['stockholm', 'Stockholm', '斯德哥尔摩', 59.33, 18.07]],
+  },
+  {
+    region: { en: 'Switzerland', zh: '瑞士' },
+    countryCode: 'CH',
+    cities: [['zurich', 'Zurich', '苏黎世', 47.38, 8.54]],
   },
   {
     region: { en: 'Türkiye', zh: '土耳其' },
