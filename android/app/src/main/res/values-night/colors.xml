@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#5FE0B3</color>
+</resources>

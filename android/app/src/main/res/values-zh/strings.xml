@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">叶历</string>
+</resources>
