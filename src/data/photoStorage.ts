@@ -67,13 +67,12 @@ async function importPhoto(services: Services, uri: string): Promise<string> {
     resizedPath = await imageResizer.resize(uri, MAX_PHOTO_EDGE_PX);
     await fileSystem.moveFile(resizedPath, getPhotoPath(services, fileName));
     return fileName;
-  } catch (cause) {
+  } catch (error) {
+    services.crashReporter.captureError(error);
     if (resizedPath !== undefined) {
       await Promise.allSettled([fileSystem.remove(resizedPath)]);
     }
-    throw new PhotoImportError('Cannot copy the photo into app storage', {
-      cause,
-    });
+    throw new PhotoImportError('Cannot copy the photo into app storage');
   }
 }
 

@@ -1,0 +1,7 @@
+import { useReminderSync } from '../features/reminders';
+
+/** Work that runs for as long as the app is open, whatever the screen. */
+export function BackgroundTasks(): null {
+  useReminderSync();
+  return null;
+}

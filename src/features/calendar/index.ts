@@ -1,0 +1,1 @@
+export { PlantSitterScreen } from './pages/PlantSitterScreen';

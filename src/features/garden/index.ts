@@ -1,0 +1,2 @@
+export { ArchiveScreen } from './pages/ArchiveScreen';
+export { GardenScreen } from './pages/GardenScreen';

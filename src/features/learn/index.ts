@@ -1,0 +1,2 @@
+export { HistoryChapterScreen } from './pages/HistoryChapterScreen';
+export { LearnScreen } from './pages/LearnScreen';

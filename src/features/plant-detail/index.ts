@@ -1,0 +1,3 @@
+export { PhotoHistoryScreen } from './pages/PhotoHistoryScreen';
+export { PlantDetailScreen } from './pages/PlantDetailScreen';
+export { PhotoViewerScreen } from './pages/PhotoViewerScreen';

@@ -1,0 +1,2 @@
+export { DiaryEntryScreen } from './pages/DiaryEntryScreen';
+export { PlantFormScreen } from './pages/PlantFormScreen';

@@ -1,0 +1,3 @@
+export { LicencesScreen } from './pages/LicencesScreen';
+export { PrivacyScreen } from './pages/PrivacyScreen';
+export { SettingsScreen } from './pages/SettingsScreen';

@@ -1,0 +1,2 @@
+export { WeatherReaderScreen } from './pages/WeatherReaderScreen';
+export { CityPickerScreen } from './pages/CityPickerScreen';

@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import type { Undo } from '../../data/plantChanges';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface SnackbarMessage {
+  text: string;
+  isError?: boolean;
+  undo?: Undo;
+}
+
+export type ShowSnackbar = (message: SnackbarMessage) => void;
+
+export const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext);
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { type ColorName, createStyles, DURATIONS_MS, useTheme } from '../theme';
+
+interface Props {
+  accessibilityLabel: string;
+  /** 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+}
+
+export function ProgressBar({
+  accessibilityLabel,
+  fraction,
+  color = 'accent',
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.enter;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <Animated.View
+        style={[
+          styles.fill,
+          {
+            width: `${percent}%`,
+            backgroundColor: colors[color],
+            transitionProperty: 'width',
+            transitionDuration,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.border },
+  fill: { height: 6, borderRadius: 3 },
+}));
