@@ -26,7 +26,7 @@ export interface FakeDatabaseOptions {
   /** Defaults to an empty in-memory database. */
   openConnection?: () => Promise<Connection>;
   /** Receives the statements of each successful call or transaction, before it resolves. */
-  onCommit?: (statements: Statement[], connection: Connection) => Promise<void>;
+  onCommit?: (statements: Statement[]) => Promise<void>;
 }
 
 async function openEmptyConnection(): Promise<Connection> {
@@ -104,7 +104,7 @@ export function createFakeDatabase({
       const result = await operation(executor, connection).finally(() => {
         isFinished = true;
       });
-      await onCommit?.(completedStatements, connection);
+      await onCommit?.(completedStatements);
       return result;
     });
   }

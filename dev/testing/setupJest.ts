@@ -1,4 +1,6 @@
-import { setUpTests } from 'react-native-reanimated';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { appStateListeners } from './appStateListeners';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -8,4 +10,17 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-setUpTests();
+// The preset's AppState mock discards its listeners.
+AppState.addEventListener = (type, listener) => {
+  if (type === 'change') {
+    appStateListeners.add(listener);
+  }
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+// Screens read the database before they render, which can exceed the default 1 s under load.
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});

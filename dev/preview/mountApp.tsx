@@ -1,0 +1,46 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/app/App';
+import { applyFontScale } from './browser/fontScale';
+import { filterRendererWarnings } from './browser/rendererWarnings';
+import { createPreviewControls } from './controls';
+import { createPreviewServices } from './createPreviewServices';
+import { applyPresets } from './presets';
+
+/** `insets` is `top,bottom` in pixels. */
+function applyInsets(insets: string): void {
+  const [top = 0, bottom = 0] = insets.split(',').map(Number);
+  const { style } = document.documentElement;
+  style.setProperty('--inset-top', `${top}px`);
+  style.setProperty('--inset-bottom', `${bottom}px`);
+}
+
+/** Text is measured with its real font from the first frame, as on the phone. */
+async function loadFonts(): Promise<void> {
+  await Promise.all([...document.fonts].map(font => font.load()));
+}
+
+export async function mountApp(container: HTMLElement): Promise<void> {
+  const parameters = new URLSearchParams(window.location.search);
+  filterRendererWarnings();
+  applyInsets(parameters.get('insets') ?? '0,0');
+  applyFontScale(Number(parameters.get('fontScale') ?? 1));
+
+  const [{ services, saveDatabaseSnapshot }] = await Promise.all([
+    createPreviewServices(),
+    loadFonts(),
+  ]);
+  const controls = await createPreviewControls(services, saveDatabaseSnapshot);
+  await applyPresets(parameters, services, controls);
+
+  window.sprigday = { services, controls };
+
+  const hasWeatherSource = parameters.get('weather') !== 'none';
+  performance.mark('preview:render');
+  createRoot(container).render(
+    <App
+      services={
+        hasWeatherSource ? services : { ...services, weatherSource: null }
+      }
+    />,
+  );
+}

@@ -1,0 +1,3 @@
+import type { Scene } from '../types';
+
+export const PLANT_SCENES: Scene[] = [];
