@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { type ColorName, createStyles, DURATIONS_MS, useTheme } from '../theme';
+import Animated from 'react-native-reanimated';
+import { type ColorName, createStyles, useTheme } from '../theme';
+import { useTransitionStyle } from './motion';
 
 interface Props {
   accessibilityLabel: string;
@@ -18,7 +19,7 @@ export function ProgressBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
-  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.enter;
+  const transitionStyle = useTransitionStyle('width');
   return (
     <View
       accessible
@@ -35,9 +36,8 @@ export function ProgressBar({
           {
             width: `${percent}%`,
             backgroundColor: colors[color],
-            transitionProperty: 'width',
-            transitionDuration,
           },
+          transitionStyle,
         ]}
       />
     </View>

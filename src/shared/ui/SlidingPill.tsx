@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { type ColorName, DURATIONS_MS, useTheme } from '../theme';
+import Animated from 'react-native-reanimated';
+import { type ColorName, useTheme } from '../theme';
+import { useTransitionStyle } from './motion';
 
 interface Props {
   index: number;
@@ -18,7 +19,7 @@ export function SlidingPill({
   inset = 0,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.slide;
+  const transitionStyle = useTransitionStyle('left');
   return (
     <Animated.View
       style={[
@@ -27,9 +28,8 @@ export function SlidingPill({
           width: `${100 / count}%`,
           left: `${(100 * index) / count}%`,
           padding: inset,
-          transitionProperty: 'left',
-          transitionDuration,
         },
+        transitionStyle,
       ]}
     >
       <View style={[styles.pill, { backgroundColor: colors[color] }]} />

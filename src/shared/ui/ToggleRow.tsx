@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { createStyles, DURATIONS_MS } from '../theme';
+import Animated from 'react-native-reanimated';
+import { createStyles } from '../theme';
 import { ListRow, type ListRowProps } from './ListRow';
+import { useTransitionStyle } from './motion';
 
 /** Only the picture of a switch: the row around it is the control. */
 export function ToggleIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
-  const transitionDuration = useReducedMotion() ? 0 : DURATIONS_MS.slide;
+  const transitionStyle = useTransitionStyle('transform');
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
       <Animated.View
-        style={[
-          styles.thumb,
-          isOn && styles.activeThumb,
-          { transitionProperty: 'transform', transitionDuration },
-        ]}
+        style={[styles.thumb, isOn && styles.activeThumb, transitionStyle]}
       />
     </View>
   );

@@ -1,6 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  css,
+  type CSSTransitionProperties,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import { DURATIONS_MS } from '../theme';
 
 const FIRST_SCREEN_ITEM_COUNT = 6;
@@ -15,6 +19,25 @@ const POP = css.keyframes({
   '60%': { transform: [{ scale: 1.12 }] },
   to: { transform: [{ scale: 1 }] },
 });
+
+const animations = css.create({
+  rise: {
+    animationName: RISE,
+    animationDuration: DURATIONS_MS.enter,
+    animationFillMode: 'backwards',
+  },
+  pop: { animationName: POP, animationDuration: DURATIONS_MS.enter },
+});
+
+/** A style for an `Animated.View` that eases changes of `property`, unless motion is reduced. */
+export function useTransitionStyle(
+  property: keyof ViewStyle,
+): CSSTransitionProperties<ViewStyle> {
+  return {
+    transitionProperty: property,
+    transitionDuration: useReducedMotion() ? 0 : DURATIONS_MS.slide,
+  };
+}
 
 interface Props {
   style?: StyleProp<ViewStyle>;
@@ -34,12 +57,8 @@ export function FadeIn({
     <Animated.View
       style={[
         style,
-        isAnimated && {
-          animationName: RISE,
-          animationDuration: DURATIONS_MS.enter,
-          animationDelay: initialIndex * DURATIONS_MS.stagger,
-          animationFillMode: 'backwards',
-        },
+        isAnimated && animations.rise,
+        { animationDelay: initialIndex * DURATIONS_MS.stagger },
       ]}
     >
       {children}
@@ -58,13 +77,7 @@ export function Pulse({
   return (
     <Animated.View
       key={String(trigger)}
-      style={[
-        style,
-        isAnimated && {
-          animationName: POP,
-          animationDuration: DURATIONS_MS.enter,
-        },
-      ]}
+      style={[style, isAnimated && animations.pop]}
     >
       {children}
     </Animated.View>
