@@ -1,0 +1,24 @@
+import { transformModels } from '../scene/mesh';
+import { createSeedling } from '../scene/plants';
+import {
+  createCrumbs,
+  createPottedPlant,
+  createWateringCan,
+} from '../scene/props';
+import type { Scene } from '../scene/renderScene';
+
+export function createGardenScene(): Scene {
+  return {
+    models: [
+      transformModels(
+        { position: [-0.68, 0, 0.45], scale: 1.22 },
+        createPottedPlant(transformModels({ scale: 1.12 }, createSeedling())),
+      ),
+      transformModels(
+        { position: [0.82, 0, -0.1], scale: 1.15, yaw: -28 },
+        createWateringCan(),
+      ),
+      createCrumbs([0.3, 0, 1.05], 0.3, 0.2, 7),
+    ],
+  };
+}
