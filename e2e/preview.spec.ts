@@ -78,3 +78,20 @@ test('changes a permission from the desktop control panel', async ({
   );
   expect(status).toBe('denied');
 });
+
+test('waters the due plants from a notification in the control panel', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/?scenario=demo&notifications=granted');
+  const notifications = page.getByRole('region', { name: 'Notifications' });
+  const waterAllButton = notifications
+    .getByRole('button', { name: 'Water all' })
+    .first();
+  await waterAllButton.waitFor();
+  const eventCount = await countRows(page, 'care_events');
+
+  await waterAllButton.click();
+
+  await expect.poll(() => countRows(page, 'care_events')).toBe(eventCount + 2);
+});

@@ -1,5 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
+import { subscribeToReminderEvents } from '../../src/features/reminders';
+import { i18n } from '../../src/i18n';
 import { applyFontScale } from './browser/fontScale';
 import { filterRendererWarnings } from './browser/rendererWarnings';
 import { createPreviewControls } from './controls';
@@ -19,9 +21,15 @@ async function loadFonts(): Promise<void> {
   await Promise.all([...document.fonts].map(font => font.load()));
 }
 
+/** The document's language selects the Simplified Chinese forms of CJK glyphs. */
+function setDocumentLanguage(language: string): void {
+  document.documentElement.lang = language === 'zh' ? 'zh-Hans' : language;
+}
+
 export async function mountApp(container: HTMLElement): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   filterRendererWarnings();
+  i18n.on('languageChanged', setDocumentLanguage);
   applyInsets(parameters.get('insets') ?? '0,0');
   applyFontScale(Number(parameters.get('fontScale') ?? 1));
 
@@ -34,13 +42,12 @@ export async function mountApp(container: HTMLElement): Promise<void> {
 
   window.sprigday = { services, controls };
 
-  const hasWeatherSource = parameters.get('weather') !== 'none';
+  const appServices =
+    parameters.get('weather') === 'none'
+      ? { ...services, weatherSource: null }
+      : services;
+  subscribeToReminderEvents(appServices);
+
   performance.mark('preview:render');
-  createRoot(container).render(
-    <App
-      services={
-        hasWeatherSource ? services : { ...services, weatherSource: null }
-      }
-    />,
-  );
+  createRoot(container).render(<App services={appServices} />);
 }
