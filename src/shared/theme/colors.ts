@@ -29,6 +29,7 @@ export const DARK_COLORS = {
   water: '#8CCBFA',
   fertilise: '#FFD666',
   repot: '#E8BD9C',
+  blossom: '#E3BDF5',
   danger: '#FFB3A3',
 };
 
@@ -52,6 +53,7 @@ export const LIGHT_COLORS: Colors = {
   water: '#1668AD',
   fertilise: '#856200',
   repot: '#8A5430',
+  blossom: '#8344A3',
   danger: '#B5361E',
 };
 
