@@ -7,6 +7,11 @@ import type { Services } from '../services';
 import { createSerialQueue } from './serialQueue';
 import { defineStoredValue } from './storedValue';
 
+export const LOCATION_MODES = ['device', 'manual'] as const;
+export type LocationMode = (typeof LOCATION_MODES)[number];
+
+export const THEMES = ['dark', 'light', 'system'] as const;
+
 export const clockTimeSchema = z
   .string()
   .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
@@ -15,11 +20,11 @@ export const settingsSchema = z.object({
   notify: z.boolean(),
   reminderTime: clockTimeSchema,
   language: z.enum(LANGUAGES),
-  locationMode: z.enum(['device', 'manual']),
+  locationMode: z.enum(LOCATION_MODES),
   /** The id of a bundled city. */
   city: z.nullable(z.string()),
   unit: z.enum(TEMPERATURE_UNITS),
-  theme: z.enum(['dark', 'light', 'system']),
+  theme: z.enum(THEMES),
   hemisphere: z.enum(HEMISPHERES),
   isHemisphereOfferDismissed: z.boolean(),
   sensitivityFilter: z.boolean(),

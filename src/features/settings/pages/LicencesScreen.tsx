@@ -1,6 +1,42 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/ui/Screen';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type Credit,
+  LIBRARY_CREDITS,
+  RESOURCE_CREDITS,
+} from '../../../content/licences';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { Notice } from '../../../shared/ui/Notice';
+import { ScrollScreen } from '../../../shared/ui/Screen';
+import { LicenceModal } from '../components/LicenceModal';
+import { SettingsCard } from '../components/SettingsCard';
+
+const SECTIONS = [
+  { id: 'resources', credits: RESOURCE_CREDITS },
+  { id: 'libraries', credits: LIBRARY_CREDITS },
+] as const;
 
 export function LicencesScreen(): ReactElement {
-  return <Screen title="Licences">{null}</Screen>;
+  const { t } = useTranslation('settings');
+  const [openCredit, setOpenCredit] = useState<Credit | null>(null);
+  return (
+    <ScrollScreen title={t('licences.title')}>
+      <Notice icon="heart-outline" message={t('licences.intro')} />
+      {SECTIONS.map(({ id, credits }) => (
+        <SettingsCard key={id} title={t(`licences.${id}`)}>
+          {credits.map(credit => (
+            <ListRow
+              key={credit.name}
+              title={credit.name}
+              detail={credit.licence}
+              onPress={() => setOpenCredit(credit)}
+            />
+          ))}
+        </SettingsCard>
+      ))}
+      {openCredit && (
+        <LicenceModal credit={openCredit} onClose={() => setOpenCredit(null)} />
+      )}
+    </ScrollScreen>
+  );
 }

@@ -1,6 +1,23 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '../../../shared/ui/Screen';
+import { NotificationsDeniedNotice } from '../../reminders';
+import { AboutCard } from '../components/AboutCard';
+import { DisplayCard } from '../components/DisplayCard';
+import { HemisphereOffer } from '../components/HemisphereOffer';
+import { RemindersCard } from '../components/RemindersCard';
+import { WeatherCard } from '../components/WeatherCard';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen title={t('actions.settings')}>
+      <RemindersCard />
+      <NotificationsDeniedNotice />
+      <DisplayCard />
+      <WeatherCard />
+      <HemisphereOffer />
+      <AboutCard />
+    </ScrollScreen>
+  );
 }

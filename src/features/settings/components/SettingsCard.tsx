@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '../../../shared/ui/Card';
+import { Text } from '../../../shared/ui/Text';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+}
+
+export function SettingsCard({ title, children }: Props): ReactElement {
+  return (
+    <Card>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {children}
+    </Card>
+  );
+}
