@@ -1,2 +1,3 @@
 export { WeatherReaderScreen } from './pages/WeatherReaderScreen';
 export { CityPickerScreen } from './pages/CityPickerScreen';
+export { WeatherAttribution } from './components/WeatherAttribution';
