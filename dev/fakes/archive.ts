@@ -45,7 +45,8 @@ export function createFakeArchive(fileSystem: FakeFileSystem): FakeArchive {
         unzipSync(fileSystem.readBytes(archivePath)),
       );
       await fileSystem.makeDirectory(outputDirectory);
-      for (const [name, bytes] of entries) {
+      for (const [entryName, bytes] of entries) {
+        const name = entryName.replaceAll('\\', '/');
         if (name.split('/').includes('..')) {
           throw new Error(`Entry is outside outputDirectory: ${name}`);
         }

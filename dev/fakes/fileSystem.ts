@@ -113,6 +113,15 @@ export function createFakeFileSystem({
       validateCall('getSizeBytes', path);
       return countBytes(getChunks(path));
     },
+    async areFilesEqual(pathA, pathB) {
+      validateCall('areFilesEqual', pathA, pathB);
+      const bytesA = joinChunks(getChunks(pathA));
+      const bytesB = joinChunks(getChunks(pathB));
+      return (
+        bytesA.length === bytesB.length &&
+        bytesA.every((byte, index) => byte === bytesB[index])
+      );
+    },
     async listDirectory(path) {
       validateCall('listDirectory', path);
       return listDescendants(path)

@@ -7,6 +7,8 @@ export interface FileSystem {
   getUri(path: string): string;
   exists(path: string): Promise<boolean>;
   getSizeBytes(path: string): Promise<number>;
+  /** Compares the contents of two existing files. */
+  areFilesEqual(pathA: string, pathB: string): Promise<boolean>;
   /** Returns entry names, or an empty array when the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
   /** Recursive and idempotent. */

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -21,6 +22,8 @@ export const fileSystemLibrary = {
   },
   exists: async (filePath: string) => fs.existsSync(filePath),
   stat: fs.promises.stat,
+  hash: async (filePath: string, algorithm: string) =>
+    createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
   readdir: fs.promises.readdir,
   readFile: fs.promises.readFile,
   writeFile: fs.promises.writeFile,

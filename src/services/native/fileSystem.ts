@@ -4,6 +4,7 @@ import {
   copyFile,
   DocumentDirectoryPath,
   exists,
+  hash,
   mkdir,
   moveFile,
   readdir,
@@ -21,6 +22,8 @@ export const fileSystem: FileSystem = {
   getUri: convertPathToUri,
   exists,
   getSizeBytes: async path => (await stat(path)).size,
+  areFilesEqual: async (pathA, pathB) =>
+    (await hash(pathA, 'sha256')) === (await hash(pathB, 'sha256')),
   listDirectory: async path => ((await exists(path)) ? readdir(path) : []),
   makeDirectory: path => mkdir(path),
   readText: path => readFile(path, 'utf8'),

@@ -15,8 +15,8 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** Called by the close button, the backdrop and Android's Back. */
-  onClose: () => void;
+  /** Called by the close button, the backdrop and Android's Back. Null when the user cannot close it. */
+  onClose: (() => void) | null;
   /** False when `children` is a virtualised list, which scrolls itself. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -42,7 +42,7 @@ export function ModalFrame({
     Keyboard.dismiss();
     return registerModal();
   }, [registerModal]);
-  useAndroidBack(onClose);
+  useAndroidBack(() => onClose?.());
 
   return (
     <Portal>
@@ -61,7 +61,7 @@ export function ModalFrame({
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={onClose ?? undefined}
             style={[styles.dialog, { paddingBottom: insets.bottom }]}
           >
             <Row style={styles.header}>
@@ -73,12 +73,14 @@ export function ModalFrame({
               >
                 {title}
               </Text>
-              <IconButton
-                icon="close"
-                fill="raised"
-                accessibilityLabel={t('actions.close')}
-                onPress={onClose}
-              />
+              {onClose && (
+                <IconButton
+                  icon="close"
+                  fill="raised"
+                  accessibilityLabel={t('actions.close')}
+                  onPress={onClose}
+                />
+              )}
             </Row>
             <Content keyboardShouldPersistTaps="handled" style={styles.dialog}>
               <View style={[styles.content, !isScrollable && styles.dialog]}>

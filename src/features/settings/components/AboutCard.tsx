@@ -7,9 +7,9 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import { RADII } from '../../../shared/theme';
 import { Column, Row } from '../../../shared/ui/Layout';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { RowIcon } from '../../../shared/ui/RowIcon';
+import { SettingsCard } from '../../../shared/ui/SettingsCard';
 import { Text } from '../../../shared/ui/Text';
-import { RowIcon } from './RowIcon';
-import { SettingsCard } from './SettingsCard';
 
 export function AboutCard(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

@@ -5,8 +5,8 @@ import { LANGUAGES, type LocalizedText } from '../../../domain/language';
 import { TEMPERATURE_UNITS } from '../../../domain/temperature';
 import { useLanguage, useSetting } from '../../../shared/hooks/useAppState';
 import { useUpdateSettings } from '../../../shared/hooks/useWrite';
+import { SettingsCard } from '../../../shared/ui/SettingsCard';
 import { ChoiceField } from './ChoiceField';
-import { SettingsCard } from './SettingsCard';
 
 /** Not translated, so that each user can find their language in any interface language. */
 const LANGUAGE_NAMES: LocalizedText = { en: 'English', zh: '简体中文' };

@@ -11,9 +11,9 @@ import { useWrite } from '../../../shared/hooks/useWrite';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { RowIcon } from '../../../shared/ui/RowIcon';
 import { useChosenCity } from '../hooks/useChosenCity';
 import { ChoiceField } from './ChoiceField';
-import { RowIcon } from './RowIcon';
 import { changeLocation } from '../../../data/locationChange';
 
 function CityRow(): ReactElement {

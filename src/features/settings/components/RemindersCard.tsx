@@ -8,9 +8,9 @@ import {
 } from '../../../shared/hooks/usePermission';
 import { useUpdateSettings } from '../../../shared/hooks/useWrite';
 import { Button } from '../../../shared/ui/Button';
+import { RowIcon } from '../../../shared/ui/RowIcon';
+import { SettingsCard } from '../../../shared/ui/SettingsCard';
 import { ToggleRow } from '../../../shared/ui/ToggleRow';
-import { RowIcon } from './RowIcon';
-import { SettingsCard } from './SettingsCard';
 
 export function RemindersCard(): ReactElement {
   const { t } = useTranslation('settings');

@@ -4,10 +4,10 @@ import { HEMISPHERES } from '../../../domain/season';
 import { useSeason, useSetting } from '../../../shared/hooks/useAppState';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useUpdateSettings } from '../../../shared/hooks/useWrite';
+import { SettingsCard } from '../../../shared/ui/SettingsCard';
 import { Text } from '../../../shared/ui/Text';
 import { ChoiceField } from './ChoiceField';
 import { LocationField } from './LocationField';
-import { SettingsCard } from './SettingsCard';
 
 export function WeatherCard(): ReactElement {
   const { t } = useTranslation('settings');

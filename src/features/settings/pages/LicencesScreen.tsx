@@ -8,8 +8,8 @@ import {
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Notice } from '../../../shared/ui/Notice';
 import { ScrollScreen } from '../../../shared/ui/Screen';
+import { SettingsCard } from '../../../shared/ui/SettingsCard';
 import { LicenceModal } from '../components/LicenceModal';
-import { SettingsCard } from '../components/SettingsCard';
 
 const SECTIONS = [
   { id: 'resources', credits: RESOURCE_CREDITS },

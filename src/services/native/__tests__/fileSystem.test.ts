@@ -29,6 +29,16 @@ it.each([
   expect(await fileSystem.listDirectory(DIRECTORY)).toEqual(expectedNames);
 });
 
+it.each([
+  ['绿萝', true],
+  ['吊兰', false],
+])('compares 绿萝 with %s as equal: %s', async (text, expectedResult) => {
+  const otherFile = `${DIRECTORY}/b.txt`;
+  await createFile('绿萝');
+  await fileSystem.writeText(otherFile, text);
+  expect(await fileSystem.areFilesEqual(FILE, otherFile)).toBe(expectedResult);
+});
+
 it('lists a missing directory as empty', async () => {
   expect(await fileSystem.listDirectory(DIRECTORY)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Card } from '../../../shared/ui/Card';
-import { Text } from '../../../shared/ui/Text';
+import { Card } from './Card';
+import { Text } from './Text';
 
 interface Props {
   title: string;
