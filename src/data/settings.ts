@@ -53,7 +53,10 @@ export function getDefaultSettings({ device }: Services): Settings {
 }
 
 // Partial, so that a setting added in a later release takes its default.
-const storedSettings = defineStoredValue('settings', z.partial(settingsSchema));
+export const storedSettings = defineStoredValue(
+  'settings',
+  z.partial(settingsSchema),
+);
 const enqueueUpdate = createSerialQueue();
 
 export async function loadSettings(services: Services): Promise<Settings> {

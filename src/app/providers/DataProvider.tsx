@@ -6,6 +6,8 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { rollBackUncommittedSettings } from '../../data/backup/settingsRollback';
+import { removeStaleWorkDirectories } from '../../data/backup/workDirectories';
 import { removeUnreferencedPhotos } from '../../data/photoStorage';
 import {
   DatabaseTooNewError,
@@ -26,8 +28,10 @@ async function loadData(services: Services): Promise<Startup> {
   try {
     await i18n.changeLanguage((await loadSettings(services)).language);
     await prepareDatabase(services.database);
+    await rollBackUncommittedSettings(services);
     const store = await createAppStore(services);
     removeUnreferencedPhotos(services);
+    removeStaleWorkDirectories(services);
     return { store };
   } catch (error) {
     services.crashReporter.captureError(error);

@@ -65,4 +65,9 @@ export const INITIAL_SCHEMA: readonly string[] = [
     UNIQUE (airing_window_id, date)
   ) STRICT`,
   'CREATE INDEX routine_tasks_by_date ON routine_tasks (date, sort_order)',
+
+  `CREATE TABLE settings_rollback (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    settings TEXT NOT NULL
+  ) STRICT`,
 ];

@@ -1,3 +1,4 @@
+import { rollBackUncommittedSettings } from '../../data/backup/settingsRollback';
 import { waterDuePlants } from '../../data/careLog';
 import { prepareDatabase } from '../../data/prepareDatabase';
 import { listPlants } from '../../data/repositories/plants';
@@ -29,6 +30,7 @@ export function subscribeToReminderEvents(services: Services): () => void {
     }
     try {
       await prepareDatabase(services.database);
+      await rollBackUncommittedSettings(services);
       if (event.type === 'waterAll') {
         await waterAnnouncedPlants(services, event);
       }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../../shared/ui/Screen';
+import { BackupCard } from '../../backup';
 import { NotificationsDeniedNotice } from '../../reminders';
 import { AboutCard } from '../components/AboutCard';
 import { DisplayCard } from '../components/DisplayCard';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <DisplayCard />
       <WeatherCard />
       <HemisphereOffer />
+      <BackupCard />
       <AboutCard />
     </ScrollScreen>
   );
