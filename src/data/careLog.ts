@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 import {
   type CalendarDate,
   toCalendarDate,
-  toClockTime,
   toTimestamp,
 } from '../domain/calendarDate';
 import type { CareEvent, CareType } from '../domain/plant';
@@ -122,32 +121,32 @@ export async function removeCareOnDate(
   };
 }
 
-/** Returns false, and changes nothing, when the edit would repeat once-a-day care. */
+/** True when saving this care, as a new event or as an edit of `editedEvent`, would repeat once-a-day care. */
+export async function isCareLogged(
+  { database }: Services,
+  plantId: string,
+  { type, date }: Required<CareInput>,
+  editedEvent?: CareEvent,
+): Promise<boolean> {
+  const events = isOncePerDay(type)
+    ? await listPlantEventsOnDate(database, [plantId], type, date)
+    : [];
+  return events.length > 0 && !events.some(({ id }) => id === editedEvent?.id);
+}
+
 export async function updateCareEvent(
   services: Services,
   event: CareEvent,
   { type, date, note }: Required<CareInput>,
-): Promise<boolean> {
-  const isSameDate = date === toCalendarDate(event.at);
-  const at = isSameDate
-    ? event.at
-    : Math.min(toTimestamp(date, toClockTime(event.at)), services.clock.now());
-  const isMoved = !isSameDate || type !== event.type;
-  const isUpdated = await services.database.transaction(async transaction => {
-    const conflicts =
-      isMoved && isOncePerDay(type)
-        ? await listPlantEventsOnDate(transaction, [event.plantId], type, date)
-        : [];
-    if (conflicts.length > 0) {
-      return false;
-    }
-    await updateRow(transaction, CARE_EVENTS_TABLE, event.id, {
-      type,
-      at,
-      note,
-    });
-    return true;
+): Promise<void> {
+  const at =
+    date === toCalendarDate(event.at)
+      ? event.at
+      : getEventTimestamp(date, services.clock.now());
+  await updateRow(services.database, CARE_EVENTS_TABLE, event.id, {
+    type,
+    at,
+    note,
   });
   await emitPlantChange(services, [event.plantId]);
-  return isUpdated;
 }

@@ -94,12 +94,24 @@ export function getMonthStart(
   );
 }
 
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return addDays(getMonthStart(date, 1), -1);
+}
+
 export function getEarlierDate(a: CalendarDate, b: CalendarDate): CalendarDate {
   return a < b ? a : b;
 }
 
 export function getLaterDate(a: CalendarDate, b: CalendarDate): CalendarDate {
   return a > b ? a : b;
+}
+
+export function clampDate(
+  date: CalendarDate,
+  min: CalendarDate,
+  max: CalendarDate,
+): CalendarDate {
+  return getEarlierDate(getLaterDate(date, min), max);
 }
 
 /** Returns the epoch milliseconds of the local day: `start` inclusive, `end` exclusive. */

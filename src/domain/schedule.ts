@@ -172,3 +172,6 @@ export function projectCareDates(
   }
   return dates;
 }
+
+/** How far "Still damp" moves a watering, counted from the current day. */
+export const DEFAULT_POSTPONEMENT_DAYS = 2;

@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { recoverFormDraft } from '../../features/plant-form';
 import type { NotificationEvent } from '../../services/notifications';
 import { useServices } from '../../shared/hooks/useServices';
 import type { RootStackParams } from '../../shared/navigation/routes';
@@ -22,9 +23,10 @@ function openNotificationTarget(
   );
 }
 
-/** Follows notification presses. Returns the handler for the navigation container's `onReady`. */
+/** Follows notification presses and reopens an interrupted form. Returns the handler for the navigation container's `onReady`. */
 export function useExternalNavigation(navigation: Navigation): () => void {
-  const { crashReporter, device, notifications } = useServices();
+  const services = useServices();
+  const { crashReporter, device, notifications } = services;
 
   useEffect(
     () =>
@@ -40,9 +42,10 @@ export function useExternalNavigation(navigation: Navigation): () => void {
         navigation,
         await notifications.consumeLaunchPress(),
       );
+      await recoverFormDraft(services, navigation);
     } catch (error) {
       crashReporter.captureError(error);
     }
     await device.hideLaunchScreen();
-  }, [crashReporter, device, navigation, notifications]);
+  }, [crashReporter, device, navigation, notifications, services]);
 }

@@ -27,3 +27,16 @@ export function listGrowthEntries(
     [plantId],
   );
 }
+
+/** Returns the plant's `limit` latest entries, newest first. */
+export function listLatestEntries(
+  executor: SqlExecutor,
+  plantId: string,
+  limit: number,
+): Promise<DiaryEntry[]> {
+  return executor.query<DiaryEntry>(
+    `SELECT ${buildSelectList(DIARY_ENTRIES_TABLE)} FROM diary_entries
+     WHERE plant_id = ? ORDER BY entry_on DESC, created_at DESC LIMIT ?`,
+    [plantId, limit],
+  );
+}

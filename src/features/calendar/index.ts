@@ -1,1 +1,2 @@
 export { PlantSitterScreen } from './pages/PlantSitterScreen';
+export { CalendarView } from './components/CalendarView';

@@ -1,2 +1,3 @@
 export { DiaryEntryScreen } from './pages/DiaryEntryScreen';
 export { PlantFormScreen } from './pages/PlantFormScreen';
+export { recoverFormDraft } from './recoverFormDraft';

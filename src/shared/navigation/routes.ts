@@ -10,6 +10,9 @@ import type { HistoryChapterId } from '../../content/history';
 import type { PestGuideId } from '../../content/pests';
 import type { SpeciesId } from '../../domain/species';
 
+/** Typed text by field name. */
+type FormDraft = Record<string, string>;
+
 type ToolParams = { plantId?: string } | undefined;
 
 /** Registered in every tab that can open them, so that Back returns to the opener. */
@@ -60,8 +63,9 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  PlantForm: { plantId?: string; speciesId?: SpeciesId } | undefined;
-  DiaryEntry: { plantId: string; entryId?: string };
+  PlantForm:
+    { plantId?: string; speciesId?: SpeciesId; draft?: FormDraft } | undefined;
+  DiaryEntry: { plantId: string; entryId?: string; draft?: FormDraft };
   PhotoViewer: { plantId: string; entryId: string };
 
   LeafMagnifier: { speciesId: SpeciesId };

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { IconDisc, type IconName } from './Icon';
-import { Column } from './Layout';
 import { ListRow } from './ListRow';
 import { ModalFrame } from './ModalFrame';
 import { Tick } from './Tick';
@@ -15,6 +14,36 @@ export interface MenuItem {
   onPress: () => void;
 }
 
+export function MenuRow({
+  icon,
+  label,
+  detail,
+  isDestructive,
+  isSelected,
+  onPress,
+}: MenuItem): ReactElement {
+  return (
+    <ListRow
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      title={label}
+      detail={detail}
+      titleColor={isDestructive ? 'danger' : 'text'}
+      leading={
+        <IconDisc
+          name={icon}
+          size={40}
+          color={isDestructive ? 'danger' : 'accent'}
+        />
+      }
+      trailing={
+        isSelected === undefined ? null : <Tick isChecked={isSelected} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 interface Props {
   title: string;
   /** `false` entries are skipped. */
@@ -26,38 +55,18 @@ interface Props {
 export function MenuModal({ title, items, onClose }: Props): ReactElement {
   return (
     <ModalFrame title={title} onClose={onClose}>
-      <Column gap={4}>
-        {items
-          .filter(item => item !== false)
-          .map(
-            ({ icon, label, detail, isDestructive, isSelected, onPress }) => (
-              <ListRow
-                key={label}
-                role={isSelected === undefined ? 'button' : 'radio'}
-                aria-checked={isSelected}
-                title={label}
-                detail={detail}
-                titleColor={isDestructive ? 'danger' : 'text'}
-                leading={
-                  <IconDisc
-                    name={icon}
-                    size={40}
-                    color={isDestructive ? 'danger' : 'accent'}
-                  />
-                }
-                trailing={
-                  isSelected === undefined ? null : (
-                    <Tick isChecked={isSelected} />
-                  )
-                }
-                onPress={() => {
-                  onClose();
-                  onPress();
-                }}
-              />
-            ),
-          )}
-      </Column>
+      {items
+        .filter(item => item !== false)
+        .map(item => (
+          <MenuRow
+            key={item.label}
+            {...item}
+            onPress={() => {
+              onClose();
+              item.onPress();
+            }}
+          />
+        ))}
     </ModalFrame>
   );
 }

@@ -6,8 +6,8 @@ import { createStyles, useTheme } from '../theme';
 import { Gradient } from './Gradient';
 import { Header, type HeaderProps } from './Header';
 
-/** Leaves room for a field's error message between the caret and the keyboard. */
-export const KEYBOARD_OFFSET = 96;
+/** Leaves room for an error message and a Save button between the caret and the keyboard. */
+const KEYBOARD_OFFSET = 128;
 
 interface Props extends HeaderProps {
   children: ReactNode;

@@ -1,0 +1,129 @@
+import { createContext, memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+import type { CalendarDate } from '../../../domain/calendarDate';
+import { CARE_TYPES } from '../../../domain/plant';
+import { useToday } from '../../../shared/hooks/useAppState';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useRequiredContext } from '../../../shared/hooks/useRequiredContext';
+import {
+  BAR_MAX_FONT_SCALE,
+  createStyles,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../../shared/theme';
+import { CARE_STYLES } from '../../../shared/ui/careStyles';
+import { Text } from '../../../shared/ui/Text';
+import { Touchable } from '../../../shared/ui/Touchable';
+import type { DayDots } from '../hooks/useMonthDots';
+
+interface Month {
+  dotsByDate: Record<CalendarDate, DayDots>;
+  selectedDate: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+}
+
+export const MonthContext = createContext<Month | null>(null);
+
+/** The dots are separate props, so that a day re-renders only when it changes. */
+interface DayCellProps extends DayDots, Pick<Month, 'onSelect'> {
+  date: CalendarDate;
+  dayNumber: number;
+  isSelected: boolean;
+}
+
+const DayCell = memo(function DayCellContent({
+  date,
+  dayNumber,
+  isSelected,
+  onSelect,
+  ...dots
+}: DayCellProps) {
+  const { t } = useTranslation('calendar');
+  const { formatDate } = useFormatters();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isToday = date === useToday();
+  const types = CARE_TYPES.filter(type => dots[type]);
+  const dotLabels = types.map(type =>
+    dots[type] === 'hollow'
+      ? t('projectedType', { type: t(`types.${type}`) })
+      : t(`types.${type}`),
+  );
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatDate(date, 'weekdayLong'), ...dotLabels].join(', ')}
+      onPress={() => onSelect(date)}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.disc,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text
+          variant={isSelected || isToday ? 'label' : 'body'}
+          color={isSelected ? 'onFill' : 'text'}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
+          {dayNumber}
+        </Text>
+      </View>
+      <View style={styles.dots}>
+        {types.map(type => {
+          const color = colors[CARE_STYLES[type].color];
+          const fill = dots[type] === 'filled' && { backgroundColor: color };
+          return (
+            <View
+              key={type}
+              style={[styles.dot, { borderColor: color }, fill]}
+            />
+          );
+        })}
+      </View>
+    </Touchable>
+  );
+});
+
+export function CalendarDay({
+  date,
+}: {
+  date?: DateData;
+}): ReactElement | null {
+  const { dotsByDate, selectedDate, onSelect } =
+    useRequiredContext(MonthContext);
+  return date ? (
+    <DayCell
+      {...dotsByDate[date.dateString]}
+      date={date.dateString}
+      dayNumber={date.day}
+      isSelected={date.dateString === selectedDate}
+      onSelect={onSelect}
+    />
+  ) : null;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: 3,
+    minHeight: TOUCH_TARGET,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+  },
+  today: { borderWidth: 1.5, borderColor: colors.accent },
+  selected: { borderWidth: 0, backgroundColor: colors.primary },
+  dots: { flexDirection: 'row', gap: 1.5 },
+  dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 1.2 },
+}));

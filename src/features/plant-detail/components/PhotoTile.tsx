@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DiaryEntry, Plant } from '../../../domain/plant';
+import { joinDetails } from '../../../i18n/formatters';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { RADII } from '../../../shared/theme';
+import { PlantImage } from '../../../shared/ui/PlantImage';
+import { Text } from '../../../shared/ui/Text';
+import { Touchable } from '../../../shared/ui/Touchable';
+
+interface Props {
+  plant: Plant;
+  entry: DiaryEntry;
+  label?: string;
+}
+
+/** Half a row wide. Opens the photo in the viewer. */
+export function PhotoTile({ plant, entry, label }: Props): ReactElement {
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const { id: plantId, speciesId } = plant;
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('PhotoViewer', { plantId, entryId: entry.id })
+      }
+      style={styles.tile}
+    >
+      <View style={styles.photo}>
+        <PlantImage plant={{ speciesId, photoUri: entry.photoUri }} />
+      </View>
+      <Text variant="caption" color="secondaryText" isCentered>
+        {joinDetails(label, formatDate(entry.on))}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignSelf: 'flex-start', maxWidth: '50%', gap: 4 },
+  photo: { aspectRatio: 1, borderRadius: RADII.control, overflow: 'hidden' },
+});
