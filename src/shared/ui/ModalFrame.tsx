@@ -82,7 +82,11 @@ export function ModalFrame({
                 />
               )}
             </Row>
-            <Content keyboardShouldPersistTaps="handled" style={styles.dialog}>
+            <Content
+              tabIndex={isScrollable ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              style={styles.dialog}
+            >
               <View style={[styles.content, !isScrollable && styles.dialog]}>
                 {children}
               </View>

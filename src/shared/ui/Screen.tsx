@@ -38,6 +38,8 @@ export function ScrollContent({
   const contentStyle = useContentStyle();
   return (
     <KeyboardAwareScrollView
+      // Lets a hardware keyboard scroll content that has no controls.
+      tabIndex={0}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}
