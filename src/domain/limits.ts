@@ -20,4 +20,5 @@ export const NUMBER_LIMITS = {
   intervalDays: { min: 1, max: 365 },
   heightCm: { min: 0.1, max: 3000 },
   airingMinutes: { min: 5, max: 120 },
+  windowDistanceM: { min: 0, max: 20 },
 } as const satisfies Record<string, NumberRange>;
