@@ -94,15 +94,16 @@ export function syncRoutineTasks(
     const tasks = await listRoutineTasks(transaction, date);
     const airingWindows = await listAiringWindows(transaction);
     const drafts = [
-      ...listMissingAirings({ tasks, airingWindows }),
+      ...listMissingAirings({ date, tasks, airingWindows }),
       ...(await listMissingCare(transaction, tasks, candidates, context)),
     ];
     if (drafts.length === 0) {
-      return { tasks, airingWindows };
+      return { date, tasks, airingWindows };
     }
     // Yesterday's tasks stay, because a change of time zone can move the date back.
     await deleteGeneratedTasksBefore(transaction, addDays(date, -1));
     return {
+      date,
       tasks: await appendTasks(transaction, date, tasks, drafts),
       airingWindows,
     };

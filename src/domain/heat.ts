@@ -46,3 +46,8 @@ export function findSuitableDistances(
     ? null
     : { min: Math.min(...distances), max: Math.max(...distances) };
 }
+
+/** Returns the distance in metres at which the heat reaches 0. */
+export function calculateLitDistance(baseHeat: number): number {
+  return baseHeat / HEAT_LOSS_PER_METRE;
+}

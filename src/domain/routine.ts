@@ -28,6 +28,7 @@ export interface RoutineTask {
 
 /** The stored rows that one day's routine is built from. */
 export interface StoredRoutine {
+  date: CalendarDate;
   /** In the user's order. */
   tasks: readonly RoutineTask[];
   airingWindows: readonly AiringWindow[];
@@ -171,4 +172,8 @@ export function applyTaskOrder(
   const movedIds = new Set(orderedIds.filter(id => idSet.has(id)));
   const queue = [...movedIds];
   return ids.map(id => (movedIds.has(id) ? queue.shift()! : id));
+}
+
+export function countDoneItems(items: readonly RoutineItem[]): number {
+  return items.filter(item => item.isDone).length;
 }

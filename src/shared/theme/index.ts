@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './drawingColors';
 export * from './metrics';
 export * from './theme';
-export type { TextVariant } from './typography';
+export { LATIN_FONT_FAMILIES, type TextVariant } from './typography';

@@ -3,10 +3,16 @@ import type { Language } from '../../domain/language';
 
 type Fonts = Record<'medium' | 'bold', TextStyle>;
 
+/** Figures inside a drawing use these families in every language. */
+export const LATIN_FONT_FAMILIES = {
+  medium: 'PlusJakartaSans-Medium',
+  bold: 'PlusJakartaSans-Bold',
+};
+
 const FONTS: Record<Language, Fonts> = {
   en: {
-    medium: { fontFamily: 'PlusJakartaSans-Medium' },
-    bold: { fontFamily: 'PlusJakartaSans-Bold' },
+    medium: { fontFamily: LATIN_FONT_FAMILIES.medium },
+    bold: { fontFamily: LATIN_FONT_FAMILIES.bold },
   },
   zh: { medium: { fontWeight: '400' }, bold: { fontWeight: '700' } },
 };

@@ -10,13 +10,16 @@ interface Props extends Omit<ListRowProps, 'style'> {
   color: ColorName;
   /** When defined, the tile is a check box with a round tick. */
   isDone?: boolean;
-  /** A separate control at the right edge, such as a menu button or a drag handle. */
+  /** A drag handle at the left edge. */
+  handle?: ReactNode;
+  /** A separate control at the right edge, such as a menu button. */
   accessory?: ReactNode;
 }
 
 export function TaskTile({
   color,
   isDone,
+  handle,
   accessory,
   ...rowProps
 }: Props): ReactElement {
@@ -36,10 +39,15 @@ export function TaskTile({
         fromOpacity={0.16}
         toOpacity={0}
       />
+      {handle}
       <ListRow
         {...rowProps}
         {...checkboxProps}
-        style={[styles.row, accessory ? styles.rowBeforeAccessory : null]}
+        style={[
+          styles.row,
+          handle ? styles.rowAfterHandle : null,
+          accessory ? styles.rowBeforeAccessory : null,
+        ]}
       />
       {accessory}
     </View>
@@ -55,5 +63,6 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   row: { flex: 1, padding: 10, paddingRight: 16 },
+  rowAfterHandle: { paddingLeft: 0 },
   rowBeforeAccessory: { paddingRight: 0 },
 }));
