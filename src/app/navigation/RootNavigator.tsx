@@ -46,7 +46,11 @@ export function RootNavigator(): ReactElement {
         <Root.Screen name="PlantForm" component={PlantFormScreen} />
         <Root.Screen name="DiaryEntry" component={DiaryEntryScreen} />
         <Root.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-        <Root.Screen name="LeafMagnifier" component={LeafMagnifierScreen} />
+        <Root.Screen
+          name="LeafMagnifier"
+          component={LeafMagnifierScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Root.Screen name="CityPicker" component={CityPickerScreen} />
         <Root.Screen name="Settings" component={SettingsScreen} />
         <Root.Screen name="Privacy" component={PrivacyScreen} />
