@@ -1,5 +1,4 @@
 import { useNotificationPrompt, useReminderSync } from '../features/reminders';
-import { useReminderSync } from '../features/reminders';
 import { useWeatherRefresh } from '../features/weather';
 
 /** Work that runs for as long as the app is open, whatever the screen. */
