@@ -55,7 +55,7 @@ export const LEARN_SCENES: Scene[] = [
   {
     name: 'learn-term',
     async run(page, t, language) {
-      await openGlossary(page, t);
+      await searchGlossary(page, t, 'overwatering');
       await page
         .getByText(GLOSSARY_TERMS_BY_ID.overwatering.term[language], {
           exact: true,

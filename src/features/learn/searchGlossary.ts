@@ -1,52 +1,71 @@
 import Fuse from 'fuse.js';
 import { GLOSSARY_TERMS, type GlossaryTerm } from '../../content/glossary';
+import type { Language } from '../../domain/language';
+import { compareNames } from '../../domain/nameOrder';
 import { foldText } from '../../domain/text';
 
-/** The largest share of a query's characters that may be typos: one in five, or two in eight. */
+/** Allows one typo for every four characters of the query. */
 const TYPO_THRESHOLD = 0.25;
 
-/** A shorter query matches names only, because one letter occurs in every definition. */
-const MIN_DEFINITION_QUERY_LENGTH = 2;
+interface SearchRecord {
+  term: GlossaryTerm;
+  names: string[];
+  synonyms: string[];
+  definitions: string[];
+}
 
-const RECORDS = GLOSSARY_TERMS.map(term => ({
+const RECORDS: readonly SearchRecord[] = GLOSSARY_TERMS.map(term => ({
   term,
   names: Object.values(term.term).map(foldText),
   synonyms: (term.synonyms ?? []).map(foldText),
   definitions: Object.values(term.definition).map(foldText),
 }));
 
-type SearchRecord = (typeof RECORDS)[number];
-
-const nameIndex = new Fuse(RECORDS, {
+const fuzzyIndex = new Fuse(RECORDS, {
   keys: [{ name: 'names', weight: 3 }, 'synonyms'],
   threshold: TYPO_THRESHOLD,
   ignoreLocation: true,
 });
 
-/** Returns the terms that match `query` in either language, best match first. */
-export function searchGlossary(query: string): readonly GlossaryTerm[] {
-  const foldedQuery = foldText(query);
-  if (foldedQuery === '') {
-    return GLOSSARY_TERMS;
-  }
-  const exactMatches = RECORDS.filter(record =>
-    record.names.includes(foldedQuery),
+function findContaining(
+  field: 'names' | 'synonyms' | 'definitions',
+  foldedQuery: string,
+): SearchRecord[] {
+  const words = foldedQuery.split(' ');
+  return RECORDS.filter(record =>
+    record[field].some(text => words.every(word => text.includes(word))),
   );
-  const nameMatches = nameIndex.search(foldedQuery).map(result => result.item);
-  const definitionMatches = findInDefinitions(foldedQuery);
-  const records = new Set([
-    ...exactMatches,
-    ...nameMatches,
-    ...definitionMatches,
-  ]);
-  return Array.from(records, record => record.term);
 }
 
-function findInDefinitions(foldedQuery: string): SearchRecord[] {
-  if (foldedQuery.length < MIN_DEFINITION_QUERY_LENGTH) {
-    return [];
+/** Tolerates typos only when no name or synonym matches, because "leaf" is one typo from "release". */
+function findByName(foldedQuery: string): SearchRecord[] {
+  const matches = [
+    ...RECORDS.filter(record => record.names.includes(foldedQuery)),
+    ...findContaining('names', foldedQuery),
+    ...findContaining('synonyms', foldedQuery),
+  ];
+  return matches.length > 0
+    ? matches
+    : fuzzyIndex.search(foldedQuery).map(result => result.item);
+}
+
+/**
+ * Returns the terms that match `query` in either language: by name, by synonym, then by definition.
+ * A blank query returns every term, in the alphabetical or pinyin order of `language`.
+ */
+export function searchGlossary(
+  query: string,
+  language: Language,
+): GlossaryTerm[] {
+  const foldedQuery = foldText(query);
+  if (foldedQuery === '') {
+    return [...GLOSSARY_TERMS].sort((a, b) =>
+      compareNames(a.term[language], b.term[language]),
+    );
   }
-  return RECORDS.filter(record =>
-    record.definitions.some(text => text.includes(foldedQuery)),
-  );
+  const records = new Set([
+    ...findByName(foldedQuery),
+    ...findContaining('definitions', foldedQuery),
+  ]);
+  return Array.from(records, record => record.term);
 }

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { HistoryChapter } from '../../../content/history';
 
-export const MOTIF_ASPECT_RATIO = 16 / 9;
-
 /** Decorative. Fills its parent. */
 export function ChapterMotif({
   chapter,

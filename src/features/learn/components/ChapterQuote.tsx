@@ -6,6 +6,11 @@ import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 
+/** Sets each clause on its own line, as classical verse is printed. */
+function breakAfterCommas(text: string): string {
+  return text.replaceAll('，', '，\n');
+}
+
 export function ChapterQuote({ quote }: { quote: HistoryQuote }): ReactElement {
   const language = useLanguage();
   const styles = useStyles();
@@ -18,7 +23,7 @@ export function ChapterQuote({ quote }: { quote: HistoryQuote }): ReactElement {
         isCentered
         style={styles.original}
       >
-        {quote.original}
+        {breakAfterCommas(quote.original)}
       </Text>
       {language === 'en' && (
         <Text variant="reading" isCentered>
@@ -34,5 +39,5 @@ export function ChapterQuote({ quote }: { quote: HistoryQuote }): ReactElement {
 
 const useStyles = createStyles(() => ({
   card: { alignItems: 'center', gap: 8, paddingBottom: 20 },
-  original: { lineHeight: 32, letterSpacing: 1 },
+  original: { lineHeight: 32 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { HISTORY_CHAPTERS } from '../../../content/history';
 import { Column } from '../../../shared/ui/Layout';
 import { FadeIn } from '../../../shared/ui/motion';
@@ -11,7 +12,7 @@ export function HistoryTimeline(): ReactElement {
   const { t } = useTranslation('learn');
   return (
     <ScrollContent>
-      <Column gap={2}>
+      <Column gap={2} style={styles.intro}>
         <Text role="heading" variant="title">
           {t('history.heading')}
         </Text>
@@ -30,3 +31,5 @@ export function HistoryTimeline(): ReactElement {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ intro: { paddingVertical: 6 } });

@@ -7,9 +7,10 @@ import { createStyles, GAP, GUTTER } from '../../../shared/theme';
 import { Column, Row } from '../../../shared/ui/Layout';
 import { PictureCard } from '../../../shared/ui/PictureCard';
 import { Text } from '../../../shared/ui/Text';
-import { ChapterMotif, MOTIF_ASPECT_RATIO } from './ChapterMotif';
+import { ChapterMotif } from './ChapterMotif';
 
 const DOT_SIZE = 12;
+const MOTIF_ASPECT_RATIO = 2.1;
 
 interface Props {
   chapter: HistoryChapter;

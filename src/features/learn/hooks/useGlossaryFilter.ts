@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { GlossaryCategory, GlossaryTerm } from '../../../content/glossary';
+import { useLanguage } from '../../../shared/hooks/useAppState';
 import { searchGlossary } from '../searchGlossary';
 
 export type CategoryFilter = GlossaryCategory | 'all';
@@ -15,9 +16,13 @@ export interface GlossaryFilter {
 }
 
 export function useGlossaryFilter(): GlossaryFilter {
+  const language = useLanguage();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<CategoryFilter>('all');
-  const matches = useMemo(() => searchGlossary(query), [query]);
+  const matches = useMemo(
+    () => searchGlossary(query, language),
+    [query, language],
+  );
   const terms = useMemo(
     () =>
       matches.filter(term => category === 'all' || term.category === category),

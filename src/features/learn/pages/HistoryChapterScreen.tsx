@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   HISTORY_CHAPTERS,
   HISTORY_CHAPTERS_BY_ID,
@@ -8,12 +8,12 @@ import {
 import { joinDetails } from '../../../i18n/formatters';
 import { useLanguage } from '../../../shared/hooks/useAppState';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { RADII } from '../../../shared/theme';
 import { Column } from '../../../shared/ui/Layout';
-import { PictureCard } from '../../../shared/ui/PictureCard';
 import { ScrollScreen } from '../../../shared/ui/Screen';
 import { Text } from '../../../shared/ui/Text';
 import { ChapterLinks } from '../components/ChapterLinks';
-import { ChapterMotif, MOTIF_ASPECT_RATIO } from '../components/ChapterMotif';
+import { ChapterMotif } from '../components/ChapterMotif';
 import { ChapterQuote } from '../components/ChapterQuote';
 
 export function HistoryChapterScreen({
@@ -28,19 +28,19 @@ export function HistoryChapterScreen({
   });
   return (
     <ScrollScreen title={chapter.era[language]}>
-      <PictureCard
-        picture={<ChapterMotif chapter={chapter} />}
-        aspectRatio={MOTIF_ASPECT_RATIO}
-      >
-        <Text variant="captionBold" color="accent">
-          {joinDetails(position, chapter.years[language])}
-        </Text>
-        <Text role="heading" variant="header">
-          {chapter.title[language]}
-        </Text>
-        <Text color="secondaryText">{chapter.summary[language]}</Text>
-      </PictureCard>
+      <View style={styles.motif}>
+        <ChapterMotif chapter={chapter} />
+      </View>
       <Column gap={18} style={styles.body}>
+        <Column gap={4}>
+          <Text variant="captionBold" color="accent">
+            {joinDetails(position, chapter.years[language])}
+          </Text>
+          <Text role="heading" variant="header">
+            {chapter.title[language]}
+          </Text>
+          <Text color="secondaryText">{chapter.summary[language]}</Text>
+        </Column>
         {chapter.paragraphs.map(paragraph => (
           <Text key={paragraph.en} variant="reading" selectable>
             {paragraph[language]}
@@ -54,6 +54,7 @@ export function HistoryChapterScreen({
 }
 
 const styles = StyleSheet.create({
+  motif: { aspectRatio: 16 / 9, borderRadius: RADII.bar, overflow: 'hidden' },
   // The maximum width keeps lines under about 75 characters on a tablet.
-  body: { alignSelf: 'center', maxWidth: 620, padding: 6 },
+  body: { alignSelf: 'center', width: '100%', maxWidth: 620, padding: 6 },
 });
