@@ -7,14 +7,13 @@ import {
   useRequestPermission,
 } from '../../../shared/hooks/usePermission';
 import { useServices } from '../../../shared/hooks/useServices';
-import { useWrite } from '../../../shared/hooks/useWrite';
+import { useUpdateSettings } from '../../../shared/hooks/useWrite';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowIcon } from '../../../shared/ui/RowIcon';
 import { useChosenCity } from '../hooks/useChosenCity';
 import { ChoiceField } from './ChoiceField';
-import { changeLocation } from '../../../data/locationChange';
 
 function CityRow(): ReactElement {
   const { t } = useTranslation('settings');
@@ -64,7 +63,7 @@ function LocationPermissionButton(): ReactElement | null {
 export function LocationField(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const runWrite = useWrite();
+  const saveSettings = useUpdateSettings();
   const requestPermission = useRequestPermission();
   const currentMode = useSetting('locationMode');
   const city = useChosenCity();
@@ -80,9 +79,7 @@ export function LocationField(): ReactElement {
     if (locationMode === 'device') {
       await requestPermission('location');
     }
-    if (locationMode !== currentMode) {
-      await runWrite(services => changeLocation(services, { locationMode }));
-    }
+    await saveSettings({ locationMode });
   }
 
   return (
