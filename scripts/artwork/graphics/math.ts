@@ -1,3 +1,5 @@
+import { getElement } from './arrays';
+
 /** Red, green and blue, each from 0 to 1. */
 export type Rgb = readonly [number, number, number];
 
@@ -22,15 +24,16 @@ export function toRadians(degrees: number): number {
 export function sampleSpline(values: readonly number[], ratio: number): number {
   const lastIndex = values.length - 1;
   if (lastIndex === 0) {
-    return values[0];
+    return getElement(values, 0);
   }
   const position = clamp(ratio) * lastIndex;
   const index = Math.min(Math.floor(position), lastIndex - 1);
   const t = position - index;
-  const start = values[index];
-  const end = values[index + 1];
-  const previous = index > 0 ? values[index - 1] : 2 * start - end;
-  const next = index + 1 < lastIndex ? values[index + 2] : 2 * end - start;
+  const start = getElement(values, index);
+  const end = getElement(values, index + 1);
+  const previous = index > 0 ? getElement(values, index - 1) : 2 * start - end;
+  const next =
+    index + 1 < lastIndex ? getElement(values, index + 2) : 2 * end - start;
   const quadratic = 2 * previous - 5 * start + 4 * end - next;
   const cubic = 3 * (start - end) + next - previous;
   return start + 0.5 * t * (end - previous + t * (quadratic + t * cubic));

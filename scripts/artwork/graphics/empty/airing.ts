@@ -14,15 +14,12 @@ import {
   transformModels,
 } from '../scene/mesh';
 import { createLeaf, createSeedling } from '../scene/plants';
-import {
-  createCloud,
-  createPottedPlant,
-  createWindowFrame,
-} from '../scene/props';
+import { createCloud, createPottedPlant, createFrame } from '../scene/props';
 import type { Scene } from '../scene/renderScene';
 import { createEllipsoid, createRoundedBox, createTube } from '../scene/shapes';
 
-const SKY_COLORS = [parseColor('#d5eef2'), parseColor('#69b6e8')];
+const HORIZON_COLOR = parseColor('#d5eef2');
+const ZENITH_COLOR = parseColor('#69b6e8');
 const HILL_COLOR = parseColor('#86c487');
 
 const VIEW_MATERIAL: Material = {
@@ -30,13 +27,14 @@ const VIEW_MATERIAL: Material = {
   getColor: (u, v) =>
     mixColors(
       HILL_COLOR,
-      mixColors(SKY_COLORS[0], SKY_COLORS[1], v),
+      mixColors(HORIZON_COLOR, ZENITH_COLOR, v),
       smoothstep(0, 0.01, v - 0.2 - 0.06 * Math.sin(u * 6)),
     ),
 };
 
 function createCurtain(): Model {
-  const [cloth, stripe] = ['#f6e7c8', '#e08a63'].map(parseColor);
+  const cloth = parseColor('#f6e7c8');
+  const stripe = parseColor('#e08a63');
   const material: Material = {
     translucency: 0.6,
     getColor(u, v, point) {
@@ -59,7 +57,7 @@ function createCasement(): Model {
   const paint = createMatte('#2b9bb0');
   return transformModels(
     { position: [-0.36, 0, 0] },
-    createWindowFrame(0.68, 1.5, 0.08, paint),
+    createFrame(0.68, 1.5, 0.08, paint),
     createRoundedBox([0, 0.75, 0], [0.68, 0.05, 0.06], 0.015, paint),
     createSurface(2, 2, { ...GLASS, getOpacity: () => 0.3 }, (u, v) => [
       (u - 0.5) * 0.68,
@@ -71,8 +69,8 @@ function createCasement(): Model {
 }
 
 export function createAiringScene(): Scene {
-  const breeze = createGlow('#8fd0f7', 0.5);
-  const window = [
+  const breeze = createGlow('#ffffff', 0.95);
+  const windowParts = [
     createRoundedBox(
       [0, 0.15, -0.02],
       [1.8, 0.3, 0.24],
@@ -82,7 +80,7 @@ export function createAiringScene(): Scene {
     createRoundedBox([0, 0.33, 0.12], [2, 0.09, 0.6], 0.03, WOOD),
     transformModels(
       { position: [0, 0.4, 0] },
-      createWindowFrame(1.6, 1.66, 0.13, WOOD),
+      createFrame(1.6, 1.66, 0.13, WOOD),
     ),
     createSurface(2, 2, VIEW_MATERIAL, (u, v) => [
       (u - 0.5) * 1.6,
@@ -106,21 +104,24 @@ export function createAiringScene(): Scene {
       ),
     ),
     createTube(
-      '-0.4,1.36,0.5 0,1.3,0.6 0.4,1.34,0.7 0.6,1.5,0.72 0.48,1.62,0.72 0.38,1.52,0.72',
+      '-0.66,1.46,0.3 -0.3,1.4,0.3 0.05,1.42,0.3 0.24,1.56,0.3 0.13,1.68,0.3 0.04,1.58,0.3',
       [0.008, 0.028, 0.018],
       breeze,
     ),
     createTube(
-      '0.05,1.1,0.7 0.45,1.1,0.8 0.85,1.04,0.9 0.98,0.88,0.9 0.84,0.8,0.9 0.78,0.9,0.9',
+      '-0.36,1.28,0.3 0,1.27,0.3 0.26,1.2,0.3 0.34,1.04,0.3 0.2,0.96,0.3 0.14,1.07,0.3',
       [0.008, 0.028, 0.018],
       breeze,
     ),
   ];
   return {
     models: [
-      transformModels({ position: [-0.05, 0, -0.05], scale: 1.05 }, ...window),
       transformModels(
-        { position: [0.9, 0.4, 1], scale: 0.34, roll: 80 },
+        { position: [-0.12, 0, -0.05], scale: 1.03 },
+        ...windowParts,
+      ),
+      transformModels(
+        { position: [0.6, 0.12, 1], scale: 0.42, roll: 80 },
         createLeaf(0.6),
       ),
     ],

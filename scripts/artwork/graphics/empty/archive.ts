@@ -1,6 +1,6 @@
 import { BRASS, createMatte, PAPER } from '../scene/materials';
 import { type Material, type Model, transformModels } from '../scene/mesh';
-import { createPressedSprig, createWindowFrame } from '../scene/props';
+import { createPressedSprig, createFrame } from '../scene/props';
 import type { Scene } from '../scene/renderScene';
 import { createRoundedBox, createTube } from '../scene/shapes';
 
@@ -18,7 +18,7 @@ function createBox(): Model {
     createRoundedBox([0, 0.48, 0.58], [0.7, 0.36, 0.02], 0.01, PAPER),
     transformModels(
       { position: [0, 0.3, 0.59] },
-      createWindowFrame(0.7, 0.36, 0.04, BRASS),
+      createFrame(0.7, 0.36, 0.04, BRASS),
     ),
     createTube(
       '-0.22,0.53,0.59 0.22,0.53,0.59',

@@ -37,7 +37,7 @@ export function createDoneScene(): Scene {
   return {
     models: [
       transformModels(
-        { scale: 1.1, position: [0, 0, 0.2] },
+        { scale: 1.07, position: [0, 0, 0.2] },
         createPottedPlant(plant, createGlaze('#2b9bb0')),
       ),
       transformModels(

@@ -41,8 +41,8 @@ export const EMPTY_STATE_JOBS = Object.entries(SCENE_FACTORIES).map(
         models: [createPlinth(), ...scene.models],
       });
       await writeImage(`empty/${sceneName}`, image, {
-        quality: 80,
-        alphaQuality: 85,
+        quality: 74,
+        alphaQuality: 60,
       });
     },
   }),

@@ -6,7 +6,7 @@ import type { Scene } from '../scene/renderScene';
 import { createEllipsoid } from '../scene/shapes';
 
 export function createErrorScene(): Scene {
-  const soilInPot = createEllipsoid([0.14, 0.55, 0], [0.3, 0.26, 0.38], SOIL);
+  const soilInPot = createEllipsoid([0.04, 0.52, 0], [0.4, 0.2, 0.42], SOIL);
   const shard = createSurface(8, 8, TERRACOTTA, (u, v) => [
     (u - 0.5) * 0.42 * (1 - v * 0.8),
     0.03 + 0.4 * (u - 0.5) ** 2 + v * 0.08,
@@ -23,7 +23,7 @@ export function createErrorScene(): Scene {
       createEllipsoid([0.55, 0, 0.6], [0.55, 0.15, 0.45], SOIL),
       createCrumbs([0.48, 0, 0.62], 0.95, 0.7, 190),
       createSprig(
-        '0.05,0.28,0.35 0.55,0.52,0.45 0.9,0.92,0.45 1.02,1.4,0.4',
+        '0.1,0.15,0.4 0.42,0.62,0.5 0.82,1.05,0.5 1,1.5,0.45',
         6,
         0.62,
         0.3,

@@ -11,11 +11,13 @@ export function createGardenScene(): Scene {
   return {
     models: [
       transformModels(
-        { position: [-0.68, 0, 0.45], scale: 1.22 },
-        createPottedPlant(transformModels({ scale: 1.12 }, createSeedling())),
+        { position: [-0.76, 0, 0.45], scale: 1.22 },
+        createPottedPlant(
+          transformModels({ scale: [1, 1.3, 1] }, createSeedling()),
+        ),
       ),
       transformModels(
-        { position: [0.82, 0, -0.1], scale: 1.15, yaw: -28 },
+        { position: [0.9, 0, -0.1], scale: 1.15, yaw: -28 },
         createWateringCan(),
       ),
       createCrumbs([0.3, 0, 1.05], 0.3, 0.2, 7),

@@ -66,7 +66,7 @@ export function createSearchScene(): Scene {
         STEM,
       ),
       transformModels(
-        { position: [-0.24, 0.36, 0], scale: 2.15, roll: -20, pitch: -10 },
+        { position: [-0.24, 0.36, 0], scale: 2.05, roll: -20, pitch: -10 },
         createLeaf(0.35, 0.7, 0.06),
       ),
       transformModels(

@@ -17,9 +17,12 @@ export function createWeatherScene(): Scene {
   ).map(position => createDrop(position, 0.15));
   return {
     models: [
-      transformModels({ position: [0.68, 1.8, -0.4], scale: 0.4 }, createSun()),
       transformModels(
-        { position: [-0.42, 1.98, 0.2], scale: 0.92 },
+        { position: [0.68, 1.74, -0.4], scale: 0.4 },
+        createSun(),
+      ),
+      transformModels(
+        { position: [-0.42, 1.92, 0.2], scale: 0.92 },
         createCloud(),
       ),
       ...drops,

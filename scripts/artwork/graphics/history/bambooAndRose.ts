@@ -1,3 +1,4 @@
+import { getElement } from '../arrays';
 import { lerp, mapRatios } from '../math';
 import type { InkCanvas } from '../ink/InkCanvas';
 import { paintLine, paintMist, paintStroke } from '../ink/brush';
@@ -37,7 +38,7 @@ function paintCulm(
 ): void {
   const nodes = parsePoints(points);
   nodes.slice(1).forEach((end, index) => {
-    const internode = [nodes[index], end];
+    const internode = [getElement(nodes, index), end];
     const [bottomX, bottomY] = samplePath(internode, 0.025);
     const [topX, topY] = samplePath(internode, 0.975);
     // Parallel narrow strokes give the square ends of a flattened brush.

@@ -1,6 +1,12 @@
-import { smoothstep } from '../math';
+import { smoothstep, toRadians } from '../math';
 import type { InkCanvas } from '../ink/InkCanvas';
-import { paintLine, paintStroke, paintWash } from '../ink/brush';
+import {
+  paintDot,
+  paintLine,
+  paintMist,
+  paintStroke,
+  paintWash,
+} from '../ink/brush';
 import { paintLeafCluster } from '../ink/foliage';
 import {
   createTransform,
@@ -12,7 +18,7 @@ import {
 import { PIGMENTS } from '../ink/palette';
 import { paintSeal } from '../ink/seal';
 
-const LEAF = { length: 46, width: 30, tone: 0.62 };
+const LEAF = { length: 54, width: 32, tone: 0.62 };
 
 function paintMountain(
   canvas: InkCanvas,
@@ -31,7 +37,7 @@ function paintMountain(
     outline: ridge,
     color: PIGMENTS.indigo,
     bleed: 5,
-    occlusion: 0.3,
+    occlusion: 0.85,
     getTone(x, y, depth) {
       const gully = canvas.noise(
         (x + 16 * canvas.noise(x / 70, y / 50)) / 26,
@@ -61,7 +67,7 @@ function paintFence(canvas: InkCanvas): void {
       ...style,
       path: [top, [top[0] + lean, 545]],
       widths: [10, 8, 10, 8, 9],
-      tones: [0.6, 0.4, 0.3],
+      tones: [0.42, 0.3, 0.22],
     });
   }
   for (const rail of ['-10,372 280,384 580,440', '-10,462 300,462 570,492']) {
@@ -69,7 +75,7 @@ function paintFence(canvas: InkCanvas): void {
       ...style,
       path: parsePoints(rail),
       widths: [8, 6, 8, 5],
-      tones: [0.6, 0.45],
+      tones: [0.42, 0.32],
     });
   }
 }
@@ -86,15 +92,15 @@ function paintFlowerHead(
     for (
       let angle = canvas.random(0, 20);
       angle < 365;
-      angle += 14 + ring * 7
+      angle += 12 + ring * 6
     ) {
-      const length = reach * canvas.random(0.85, 1.12);
-      const curl = canvas.random(-10, 10);
+      const length = reach * canvas.random(0.76, 1.2);
+      const curl = canvas.random(-8, 8) - 24 * Math.cos(toRadians(angle));
       const getPoint = (along: number, across: number) => {
         const [x, y] = movePoint(
           movePoint([0, 0], angle + curl * along, length * along),
           angle + 90,
-          across * 0.095,
+          across * 0.08,
         );
         return transform(x, y - ring * 0.05);
       };
@@ -110,7 +116,7 @@ function paintFlowerHead(
         ],
         18,
       );
-      const tone = canvas.random(0.35, 0.6) + ring * 0.18;
+      const tone = canvas.random(0.2, 0.55) + ring * 0.18;
       paintWash(canvas, {
         outline,
         color: PIGMENTS.gamboge,
@@ -118,7 +124,13 @@ function paintFlowerHead(
         occlusion: 0.95,
         getTone: () => tone,
       });
-      paintLine(canvas, outline, 1.3, 0.6, PIGMENTS.sepia);
+      paintLine(
+        canvas,
+        outline,
+        0.6 + radius / 110,
+        canvas.random(0.3, 0.55),
+        PIGMENTS.sepia,
+      );
     }
   });
 }
@@ -142,12 +154,18 @@ export function paintChrysanthemum(canvas: InkCanvas): void {
     390,
     0.4,
   );
+  for (const treetop of parsePoints(
+    '768,308 780,302 796,296 806,293 822,296 900,306 914,298 930,288',
+  )) {
+    paintDot(canvas, treetop, canvas.random(4, 7), 0.6, PIGMENTS.indigo, 90);
+  }
+  paintMist(canvas, [300, 520], [380, 70], 0.16, PIGMENTS.ochre);
   paintFence(canvas);
   for (const stem of [
     '340,545 350,380 336,220',
     '360,545 420,420 472,310',
     '330,545 290,440 250,350',
-    '350,380 400,270 424,196',
+    '350,380 400,270 430,180',
   ]) {
     paintLine(canvas, parsePoints(stem), 4.5, 0.9, PIGMENTS.inkGreen);
   }
@@ -157,12 +175,12 @@ export function paintChrysanthemum(canvas: InkCanvas): void {
     const angle = index % 2 === 0 ? 155 : 20;
     paintLeafCluster(canvas, base, [angle - 48, angle + 48, angle], {
       ...LEAF,
-      tone: canvas.random(0.35, 0.85),
+      tone: canvas.random(0.22, 0.6),
     });
   });
-  paintFlowerHead(canvas, [426, 188], 24, 20);
-  paintFlowerHead(canvas, [254, 346], 46, -28);
-  paintFlowerHead(canvas, [332, 208], 72, -12);
-  paintFlowerHead(canvas, [470, 300], 64, 20);
+  paintFlowerHead(canvas, [434, 172], 28, 20);
+  paintFlowerHead(canvas, [254, 346], 52, -28);
+  paintFlowerHead(canvas, [332, 208], 82, -12);
+  paintFlowerHead(canvas, [470, 300], 72, 20);
   paintSeal(canvas, [708, 466]);
 }

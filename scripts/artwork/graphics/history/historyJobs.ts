@@ -30,7 +30,7 @@ export const HISTORY_JOBS = Object.entries(PAINTERS_BY_CHAPTER).map(
       const canvas = new InkCanvas(chapterId);
       paintMotif(canvas);
       await writeImage(`history/${chapterId}`, canvas.toImage(), {
-        quality: 72,
+        quality: 76,
       });
     },
   }),

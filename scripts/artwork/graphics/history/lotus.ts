@@ -99,7 +99,7 @@ function paintPetal(
     occlusion: 0.97,
     getTone: (x, y, depth) =>
       0.03 +
-      0.7 * (getDistance(base, [x, y]) / length) ** 3.5 +
+      0.6 * (getDistance(base, [x, y]) / length) ** 3.5 +
       0.12 * Math.exp(-depth / 6),
   });
   for (const across of [-1, -0.6, -0.2, 0.2, 0.6, 1]) {
@@ -108,7 +108,7 @@ function paintPetal(
       canvas,
       getContour(across).reverse(),
       isEdge ? 1.8 : 0.9,
-      isEdge ? 0.85 : 0.25,
+      isEdge ? 0.55 : 0.18,
       PIGMENTS.rouge,
     );
   }
@@ -148,7 +148,7 @@ export function paintLotus(canvas: InkCanvas): void {
   paintLotusLeaf(
     canvas,
     createTransform([290, 328], -14, 196, 92),
-    0.72,
+    0.58,
     PIGMENTS.inkGreen,
   );
   const flowerBase: Point = [505, 226];
@@ -160,8 +160,14 @@ export function paintLotus(canvas: InkCanvas): void {
     [-94, 134],
     [-176, 124],
     [-4, 126],
-  ]) {
-    paintPetal(canvas, flowerBase, angle, length, 60);
+  ] as const) {
+    paintPetal(
+      canvas,
+      flowerBase,
+      angle + canvas.random(-12, 4),
+      length * canvas.random(0.84, 1.08),
+      64,
+    );
   }
   paintStroke(canvas, {
     path: parsePoints('504,190 502,160'),
@@ -178,8 +184,8 @@ export function paintLotus(canvas: InkCanvas): void {
     [28, 98],
     [-138, 100],
     [-46, 102],
-    [-92, 62],
-  ]) {
+    [-98, 78],
+  ] as const) {
     paintPetal(canvas, flowerBase, angle, length, 54);
   }
   paintPetal(canvas, [675, 180], -76, 80, 36);

@@ -20,7 +20,7 @@ function paintFlower(canvas: InkCanvas, center: Point, rotation: number): void {
     [168, 48],
     [-58, 30],
     [-120, 30],
-  ]) {
+  ] as const) {
     const transform = createTransform(center, angle + rotation, length);
     paintStroke(canvas, {
       path: [

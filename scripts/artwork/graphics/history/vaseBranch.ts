@@ -8,7 +8,12 @@ import {
   paintWash,
 } from '../ink/brush';
 import { paintBlades, paintBranch } from '../ink/foliage';
-import { createTransform, parsePoints, type Point } from '../ink/geometry';
+import {
+  createTransform,
+  getDistance,
+  parsePoints,
+  type Point,
+} from '../ink/geometry';
 import { PIGMENTS } from '../ink/palette';
 import { paintSeal } from '../ink/seal';
 
@@ -17,6 +22,7 @@ const VASE_TOP = 268;
 const VASE_BOTTOM = 490;
 /** Half-widths of a meiping vase at even intervals from lip to foot. */
 const VASE_PROFILE = [22, 16, 50, 70, 74, 70, 62, 53, 45, 40, 42];
+const TEPAL_PROFILE = [0.02, 0.1, 0.17, 0.19, 0.15, 0];
 
 function getVaseContour(side: number): Point[] {
   return mapRatios(40, ratio => [
@@ -46,13 +52,13 @@ function paintVase(canvas: InkCanvas): void {
     bleed: 3,
     occlusion: 1,
     getTone: (x, _y, depth) =>
-      0.04 + 0.24 * Math.exp(-depth / 16) * smoothstep(-110, 60, x - VASE_X),
+      0.01 + 0.24 * Math.exp(-depth / 16) * smoothstep(-110, 60, x - VASE_X),
   });
   for (const side of [-1, 1]) {
     paintStroke(canvas, {
       path: getVaseContour(side),
       widths: [3, 2, 5, 3, 2, 4],
-      tones: [0.95, 0.7],
+      tones: [0.75, 0.5],
       dryness: 0.6,
     });
   }
@@ -66,31 +72,29 @@ function paintVase(canvas: InkCanvas): void {
       isRim ? PIGMENTS.ink : PIGMENTS.cobalt,
     );
   }
+  for (const stem of [
+    '432,446 440,400 424,362 402,344',
+    '440,410 466,378 492,350',
+    '438,396 450,360 452,338',
+  ]) {
+    paintLine(canvas, parsePoints(stem), 2, 0.8, PIGMENTS.cobalt);
+  }
   const decoration = {
-    length: 22,
+    length: 30,
     width: 7,
-    tone: 0.75,
+    tone: 0.7,
     color: PIGMENTS.cobalt,
   };
-  const vine = mapRatios(14, ratio =>
-    getVasePoint(ratio * 1.8 - 0.9, 0.52 + 0.15 * Math.sin(ratio * 9)),
-  );
-  paintLine(canvas, vine, 2, 0.9, PIGMENTS.cobalt);
-  vine.slice(1, -1).forEach((point, index) => {
-    const inwardAngle = point[0] < VASE_X ? 55 : 125;
-    paintBlades(
-      canvas,
-      point,
-      [index % 2 === 0 ? inwardAngle : -inwardAngle],
-      decoration,
-    );
-  });
+  paintBlades(canvas, [420, 358], [80, 125, 170], decoration);
+  paintBlades(canvas, [480, 360], [-5, 45, 95], decoration);
+  paintBlades(canvas, [450, 346], [-10, 190, 55], { ...decoration, tone: 0.4 });
+  paintBlades(canvas, [442, 408], [15, 60, 150], { ...decoration, tone: 0.55 });
   for (const across of [-0.72, -0.36, 0, 0.36, 0.72]) {
     paintDot(canvas, getVasePoint(across, 0.93), 8, 0.7, PIGMENTS.cobalt, 90);
   }
 }
 
-/** A magnolia flower: an upright cup of tepals, darkest at the base. */
+/** A white magnolia: outlined tepals, flushed at the base, one per entry of `offsets`. */
 function paintMagnolia(
   canvas: InkCanvas,
   base: Point,
@@ -101,20 +105,27 @@ function paintMagnolia(
   for (const offset of offsets) {
     const transform = createTransform(
       base,
-      angle + offset,
-      length * canvas.random(0.88, 1.05),
+      angle + offset + canvas.random(-6, 6),
+      length * canvas.random(0.8, 1.08),
     );
-    const bulge = offset / 260;
-    const path = [transform(0.05, 0), transform(0.5, bulge), transform(1, 0)];
-    paintStroke(canvas, {
-      path,
-      widths: [0.08, 0.3, 0.38, 0.28, 0.03].map(factor => factor * length),
-      tones: [1.15, 0.5, 0.16],
+    const getContour = (side: number) =>
+      mapRatios(12, along =>
+        transform(
+          along,
+          side * sampleSpline(TEPAL_PROFILE, along) +
+            (offset / 300) * Math.sin(along * Math.PI),
+        ),
+      );
+    paintWash(canvas, {
+      outline: [...getContour(-1), ...getContour(1).reverse()],
       color: PIGMENTS.rouge,
-      sideLoad: 0.5,
-      bleed: 2,
-      occlusion: 0.9,
+      occlusion: 1,
+      getTone: (x, y) =>
+        0.7 * smoothstep(length * 0.8, 0, getDistance(base, [x, y])),
     });
+    for (const side of [-1, 1]) {
+      paintLine(canvas, getContour(side).reverse(), 1.7, 0.6, PIGMENTS.sepia);
+    }
   }
   paintBlades(canvas, base, [angle - 75, angle + 70], {
     length: 13,
@@ -125,34 +136,21 @@ function paintMagnolia(
 }
 
 export function paintVaseBranch(canvas: InkCanvas): void {
-  paintMist(canvas, [480, 250], [330, 210], 0.09, PIGMENTS.ochre);
-  paintMist(canvas, [510, 490], [190, 20], 0.25, PIGMENTS.ink);
-  paintStroke(canvas, {
-    path: parsePoints('220,474 500,470 800,474'),
-    widths: [2, 5, 4, 1],
-    tones: [0.4],
-    color: PIGMENTS.sepia,
-    dryness: 0.85,
-  });
-  paintBranch(
-    canvas,
-    '452,274 468,208 540,176 610,190 700,150 790,156',
-    10,
-    2.5,
-  );
-  paintBranch(canvas, '446,274 424,212 350,186 290,196 226,160', 7, 2.5);
-  paintBranch(canvas, '468,208 462,160 484,112', 6, 3);
-  paintBranch(canvas, '540,176 574,142 586,116', 5, 3);
-  paintBranch(canvas, '610,190 650,244 690,262', 4, 2.5);
-  paintBranch(canvas, '350,186 346,150', 4, 3);
+  paintMist(canvas, [520, 170], [420, 190], 0.15, PIGMENTS.indigo);
+  paintMist(canvas, [490, 492], [170, 16], 0.16, PIGMENTS.ink);
+  paintBranch(canvas, '446,274 410,220 340,226 280,270 214,280', 7, 2, 0.55);
+  paintBranch(canvas, '452,280 462,206 530,170 590,196 690,150', 17, 7, 1.1);
+  paintBranch(canvas, '690,150 770,164 850,120', 7, 2.5);
+  paintBranch(canvas, '462,206 410,160 384,118', 8, 3);
+  paintBranch(canvas, '530,170 540,128 562,100', 6, 3);
+  paintBranch(canvas, '590,196 620,260 664,296', 6, 2.5);
   paintVase(canvas);
-  const openOffsets = [-16, 18, -52, 50, -24, 26, 2];
-  paintMagnolia(canvas, [484, 112], -92, 72, openOffsets);
-  paintMagnolia(canvas, [346, 152], -108, 70, openOffsets);
-  paintMagnolia(canvas, [690, 154], -72, 66, openOffsets);
-  paintMagnolia(canvas, [586, 118], -74, 52, [-14, 14, 0]);
-  paintMagnolia(canvas, [688, 262], -20, 50, [-18, 18, 0]);
-  paintMagnolia(canvas, [228, 162], -130, 42, [-8, 6]);
-  paintMagnolia(canvas, [788, 156], -30, 34, [0]);
-  paintSeal(canvas, [700, 410]);
+  paintMagnolia(canvas, [384, 120], -112, 80, [-16, 18, -62, 44, -26, 12]);
+  paintMagnolia(canvas, [664, 160], -80, 88, [-12, 22, -44, 74, 34, -10]);
+  paintMagnolia(canvas, [662, 294], -12, 70, [0, -42, 50, -16, 20]);
+  paintMagnolia(canvas, [562, 102], -76, 60, [-14, 14, 0]);
+  paintMagnolia(canvas, [316, 240], -128, 62, [-24, 28, 0]);
+  paintMagnolia(canvas, [216, 280], -160, 38, [0]);
+  paintMagnolia(canvas, [848, 122], -50, 42, [-8, 6]);
+  paintSeal(canvas, [700, 456]);
 }

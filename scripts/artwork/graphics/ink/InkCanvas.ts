@@ -1,4 +1,5 @@
 import { createNoise2D, type NoiseFunction2D } from 'simplex-noise';
+import { getElement, TRIPLE_INDICES } from '../arrays';
 import { clamp, type Rgb, smoothstep } from '../math';
 import { createRandom, type Random } from '../random';
 import { type RawImage, SUPERSAMPLING } from '../writeImage';
@@ -74,8 +75,8 @@ export class InkCanvas {
     color: Rgb,
     { bleed = 0, occlusion = 0 }: InkBehavior,
   ): void {
-    const grain = this.grain[index];
-    const absorbency = this.absorbency[index];
+    const grain = getElement(this.grain, index);
+    const absorbency = getElement(this.absorbency, index);
     const distance =
       edgeDistance + grain * (0.35 + bleed * 0.1) + absorbency * 0.4;
     const softness = 0.4 + bleed * 0.25 * clamp(absorbency + 0.3);
@@ -91,10 +92,10 @@ export class InkCanvas {
       1 + absorbency * (0.12 + Math.min(bleed, 6) * 0.035) + grain * 0.07;
     const amount =
       Math.max(0, tone) * Math.max(coverage * edgeGain, halo) * mottling;
-    for (let channel = 0; channel < 3; channel++) {
+    for (const channel of TRIPLE_INDICES) {
       const offset = index * 3 + channel;
       this.density[offset] =
-        this.density[offset] * (1 - occlusion * coverage) -
+        getElement(this.density, offset) * (1 - occlusion * coverage) -
         Math.log(color[channel]) * amount;
     }
   }
@@ -106,13 +107,14 @@ export class InkCanvas {
       const aging =
         0.04 * vignette +
         0.012 * this.noise(x / 260, y / 260) +
-        0.005 * this.absorbency[index];
+        0.005 * getElement(this.absorbency, index);
       const fiber = Math.max(0, this.noise((x + y * 0.4) / 24, y / 2.2) - 0.6);
-      const texture = 1 + this.grain[index] * 0.011 + fiber * 0.05;
-      for (let channel = 0; channel < 3; channel++) {
+      const texture = 1 + getElement(this.grain, index) * 0.011 + fiber * 0.1;
+      for (const channel of TRIPLE_INDICES) {
         const offset = index * 3 + channel;
         // Aged paper absorbs more blue than red.
-        const density = this.density[offset] + aging * (1 + channel * 0.6);
+        const density =
+          getElement(this.density, offset) + aging * (1 + channel * 0.6);
         pixels[offset] =
           255 * PAPER_COLOR[channel] * texture * Math.exp(-density);
       }

@@ -1,3 +1,4 @@
+import { getElement } from '../arrays';
 import {
   clamp,
   lerp,
@@ -7,6 +8,7 @@ import {
   sampleSpline,
   smoothstep,
 } from '../math';
+import type { InkBehavior, InkCanvas } from './InkCanvas';
 import {
   getDistance,
   getPolygonDistance,
@@ -15,7 +17,6 @@ import {
   projectOntoSegment,
   resamplePath,
 } from './geometry';
-import type { InkBehavior, InkCanvas } from './InkCanvas';
 import { PIGMENTS } from './palette';
 
 export interface Stroke extends InkBehavior {
@@ -53,9 +54,9 @@ function rasterizeStroke(
     Math.max(0.1, sampleSpline(stroke.widths, ratio) / 2),
   );
   points.slice(1).forEach((end, segment) => {
-    const start = points[segment];
+    const start = getElement(points, segment);
     const margin =
-      Math.max(radii[segment], radii[segment + 1]) +
+      Math.max(getElement(radii, segment), getElement(radii, segment + 1)) +
       (stroke.bleed ?? 0) * 1.2 +
       2;
     canvas.visitPixels([start, end], margin, (index, x, y) => {
@@ -63,7 +64,11 @@ function rasterizeStroke(
       const offsetX = x - lerp(start[0], end[0], ratio);
       const offsetY = y - lerp(start[1], end[1], ratio);
       const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
-      const radius = lerp(radii[segment], radii[segment + 1], ratio);
+      const radius = lerp(
+        getElement(radii, segment),
+        getElement(radii, segment + 1),
+        ratio,
+      );
       let sample = samples.get(index);
       if (!sample) {
         sample = {
@@ -102,7 +107,10 @@ export function paintStroke(canvas: InkCanvas, stroke: Stroke): void {
   } = stroke;
   const length = path
     .slice(1)
-    .reduce((sum, point, index) => sum + getDistance(path[index], point), 0);
+    .reduce(
+      (sum, point, index) => sum + getDistance(getElement(path, index), point),
+      0,
+    );
   const points = resamplePath(path, Math.max(10, Math.round(length / 5)));
   const maximumWidth = Math.max(...stroke.widths);
   const seed = canvas.random(0, 500);
@@ -117,7 +125,10 @@ export function paintStroke(canvas: InkCanvas, stroke: Stroke): void {
       const contact = smoothstep(
         -0.14,
         0.14,
-        streak + canvas.grain[index] * 0.36 + 1.05 - depletion * 1.45,
+        streak +
+          getElement(canvas.grain, index) * 0.36 +
+          1.05 -
+          depletion * 1.45,
       );
       const tone =
         sampleSpline(tones, along) *

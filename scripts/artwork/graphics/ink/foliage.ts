@@ -1,4 +1,6 @@
+import { getElement } from '../arrays';
 import { lerp, mapRatios, type Rgb } from '../math';
+import type { InkCanvas } from './InkCanvas';
 import { paintDot, paintLine, paintStroke } from './brush';
 import {
   createTransform,
@@ -7,7 +9,6 @@ import {
   type Point,
   samplePath,
 } from './geometry';
-import type { InkCanvas } from './InkCanvas';
 import { PIGMENTS } from './palette';
 
 /** Paints an angular branch through `points`, one stroke between each pair of nodes. */
@@ -23,7 +24,7 @@ export function paintBranch(
   const getWidth = (index: number) =>
     lerp(startWidth, endWidth, index / (nodes.length - 1));
   nodes.slice(1).forEach((end, index) => {
-    const start = nodes[index];
+    const start = getElement(nodes, index);
     const width = getWidth(index);
     const isThick = width > 11;
     const middle = movePoint(
@@ -115,7 +116,7 @@ export function paintLeaf(
       endColor,
       sideLoad: 0.25,
       dryness: canvas.random(0.1, 0.5),
-      bleed: 3.5,
+      bleed: 5.5,
       occlusion: 0.45,
     });
   }

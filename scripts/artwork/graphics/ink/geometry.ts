@@ -1,3 +1,4 @@
+import { getElement } from '../arrays';
 import { clamp, mapRatios, sampleSpline, toRadians } from '../math';
 
 /** Output pixels from the top left corner. */
@@ -53,8 +54,8 @@ export function resamplePath(path: readonly Point[], count: number): Point[] {
 /** Parses `'x,y x,y …'`, the syntax of an SVG `points` attribute. */
 export function parsePoints(points: string): Point[] {
   return points.split(' ').map(pair => {
-    const [x, y] = pair.split(',').map(Number);
-    return [x, y];
+    const coordinates = pair.split(',').map(Number);
+    return [getElement(coordinates, 0), getElement(coordinates, 1)];
   });
 }
 
@@ -81,7 +82,7 @@ export function getPolygonDistance(
 ): number {
   let minimumSquared = Infinity;
   let isInside = false;
-  let start = polygon[polygon.length - 1];
+  let start = getElement(polygon, polygon.length - 1);
   for (const end of polygon) {
     const deltaX = end[0] - start[0];
     const deltaY = end[1] - start[1];

@@ -6,12 +6,12 @@ export const PIGMENTS = {
   sepia: parseColor('#2e241d'),
   indigo: parseColor('#2b4552'),
   cobalt: parseColor('#2f4f94'),
-  inkGreen: parseColor('#22352f'),
-  sapGreen: parseColor('#587a44'),
+  inkGreen: parseColor('#252f2c'),
+  sapGreen: parseColor('#5c744c'),
   ochre: parseColor('#a5703c'),
-  gamboge: parseColor('#f0b02c'),
-  rouge: parseColor('#c22f58'),
-  crimson: parseColor('#b81f34'),
+  gamboge: parseColor('#e6b042'),
+  rouge: parseColor('#b43c55'),
+  crimson: parseColor('#ad2a35'),
   vermilion: parseColor('#c93a28'),
 };
 

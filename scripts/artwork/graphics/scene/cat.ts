@@ -16,9 +16,9 @@ import {
 } from './shapes';
 import { addScaled, type Vector } from './vector';
 
-const [GINGER, STRIPE, CREAM] = ['#eda255', '#c46f30', '#fbecd5'].map(
-  parseColor,
-);
+const GINGER = parseColor('#eda255');
+const STRIPE = parseColor('#c46f30');
+const CREAM = parseColor('#fbecd5');
 const PINK = createMatte('#ee9c94');
 const DARK = { ...createMatte('#33231c'), gloss: 0.9 };
 const BLEND_RADIUS = 0.05;

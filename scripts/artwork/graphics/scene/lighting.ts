@@ -1,3 +1,4 @@
+import { getElement, type TripleIndex } from '../arrays';
 import { clamp, lerp, mapRatios, type Rgb } from '../math';
 import { type Material, transformPoint } from './mesh';
 import { createView, rasterizeTriangles, type Triangle } from './rasterizer';
@@ -60,9 +61,12 @@ function accumulateLight(
       const occluderDepth =
         depths[
           Math.round(projected[1]) * SHADOW_MAP_SIZE + Math.round(projected[0])
-        ];
+        ] ?? -Infinity;
       const isShadowed = occluderDepth > projected[2] + SHADOW_BIAS;
-      totals[index] += isShadowed ? 0 : intensity / directions.length;
+      if (!isShadowed) {
+        totals[index] =
+          getElement(totals, index) + intensity / directions.length;
+      }
     });
   }
   return totals;
@@ -118,7 +122,7 @@ export function shadeFragment(
   highlight: number,
 ): Rgb {
   const emission = fragment.material.emission ?? 0;
-  const shadeChannel = (channel: number) => {
+  const shadeChannel = (channel: TripleIndex) => {
     const light =
       KEY_COLOR[channel] * key +
       SKY_COLOR[channel] * sky * 2 +

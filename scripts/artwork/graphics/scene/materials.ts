@@ -1,8 +1,8 @@
+import { createNoise3D } from 'simplex-noise';
 import { parseColor, scaleColor, smoothstep } from '../math';
 import { createRandom } from '../random';
 import type { Material } from './mesh';
 import type { Vector } from './vector';
-import { createNoise3D } from 'simplex-noise';
 
 const noise = createNoise3D(createRandom('materials'));
 

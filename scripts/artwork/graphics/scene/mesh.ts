@@ -1,3 +1,4 @@
+import { mapTriple, TRIPLE_INDICES } from '../arrays';
 import { mapRatios, type Rgb, toRadians } from '../math';
 import { addScaled, type Vector } from './vector';
 
@@ -73,8 +74,9 @@ export function transformPoint(
   point: Vector,
   { scale = 1, pitch = 0, roll = 0, yaw = 0, position = [0, 0, 0] }: Pose,
 ): Vector {
-  let [x, y, z] = point.map(
-    (value, axis) => value * (typeof scale === 'number' ? scale : scale[axis]),
+  let [x, y, z] = mapTriple(
+    TRIPLE_INDICES,
+    axis => point[axis] * (typeof scale === 'number' ? scale : scale[axis]),
   );
   [z, y] = rotatePair(z, y, pitch);
   [x, y] = rotatePair(x, y, roll);

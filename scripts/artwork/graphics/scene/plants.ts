@@ -155,7 +155,8 @@ export function createBush(): Model {
 
 /** A flower of radius 1 that faces the viewer. */
 export function createFlower(baseHex: string, tipHex: string): Model {
-  const [baseColor, tipColor] = [baseHex, tipHex].map(parseColor);
+  const baseColor = parseColor(baseHex);
+  const tipColor = parseColor(tipHex);
   const material: Material = {
     translucency: 0.6,
     emission: 0.12,

@@ -102,9 +102,9 @@ export function createWateringCan(): Model {
       createRing([0, 0, 0], 0.26, 0.024, BRASS),
     ),
     ...[
-      [0.1, 0.463],
-      [0.7, 0.416],
-    ].map(([y, radius]) =>
+      { y: 0.1, radius: 0.463 },
+      { y: 0.7, radius: 0.416 },
+    ].map(({ y, radius }) =>
       transformModels(
         { pitch: 90, position: [0, y, 0] },
         createRing([0, 0, 0], radius, 0.014, TEAL_ENAMEL),
@@ -173,7 +173,7 @@ export function createPressedSprig(): Model {
 }
 
 /** A rectangular frame, centred on x and standing on y = 0. */
-export function createWindowFrame(
+export function createFrame(
   width: number,
   height: number,
   thickness: number,

@@ -1,3 +1,4 @@
+import { getElement, mapTriple, type Triple } from '../arrays';
 import type { Material, Mesh, Vertex } from './mesh';
 import {
   addScaled,
@@ -9,8 +10,8 @@ import {
 } from './vector';
 
 export interface Triangle {
-  vertices: readonly Vertex[];
-  normals: readonly Vector[];
+  vertices: Triple<Vertex>;
+  normals: Triple<Vector>;
   material: Material;
 }
 
@@ -59,7 +60,7 @@ export function triangulateMesh({
   columnCount,
   material,
 }: Mesh): Triangle[] {
-  const faces: number[][] = [];
+  const faces: Triple<number>[] = [];
   for (let index = 0; index < vertices.length - columnCount; index++) {
     if ((index + 1) % columnCount !== 0) {
       const above = index + columnCount;
@@ -68,22 +69,25 @@ export function triangulateMesh({
   }
   const normalSums = vertices.map((): Vector => [0, 0, 0]);
   for (const face of faces) {
-    const [first, second, third] = face.map(index => vertices[index].position);
+    const [first, second, third] = mapTriple(
+      face,
+      index => getElement(vertices, index).position,
+    );
     const faceNormal = cross(subtract(second, first), subtract(third, first));
     for (const index of face) {
-      normalSums[index] = addScaled(normalSums[index], faceNormal);
+      normalSums[index] = addScaled(getElement(normalSums, index), faceNormal);
     }
   }
   const normals = normalSums.map(normalize);
   return faces.map(face => ({
-    vertices: face.map(index => vertices[index]),
-    normals: face.map(index => normals[index]),
+    vertices: mapTriple(face, index => getElement(vertices, index)),
+    normals: mapTriple(face, index => getElement(normals, index)),
     material,
   }));
 }
 
 export function getBarycentricWeights(
-  corners: readonly Vector[],
+  corners: Triple<Vector>,
   x: number,
   y: number,
 ): Vector {
@@ -109,7 +113,7 @@ export function rasterizeTriangles(
   const depths = new Float32Array(view.width * view.height).fill(-Infinity);
   const triangleIndices = new Int32Array(depths.length).fill(-1);
   triangles.forEach((triangle, triangleIndex) => {
-    const corners = triangle.vertices.map(vertex =>
+    const corners = mapTriple(triangle.vertices, vertex =>
       view.project(vertex.position),
     );
     const [a, b, c] = corners;
@@ -125,7 +129,7 @@ export function rasterizeTriangles(
         const index = y * view.width + x;
         if (
           Math.min(weights[0], weights[1], weights[2]) >= EDGE_TOLERANCE &&
-          depth > depths[index]
+          depth > getElement(depths, index)
         ) {
           depths[index] = depth;
           triangleIndices[index] = triangleIndex;

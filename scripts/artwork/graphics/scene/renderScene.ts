@@ -1,3 +1,4 @@
+import { getElement, mapTriple, type Triple } from '../arrays';
 import { clamp, type Rgb } from '../math';
 import { type RawImage, SUPERSAMPLING } from '../writeImage';
 import {
@@ -40,7 +41,7 @@ const CAMERA = createView(
 );
 
 function interpolateVectors(
-  [first, second, third]: readonly Vector[],
+  [first, second, third]: Triple<Vector>,
   weights: Vector,
 ): Vector {
   return addScaled(
@@ -54,18 +55,18 @@ function createFragment(
   { vertices, normals, material }: Triangle,
   pixelIndex: number,
 ): Fragment {
-  const positions = vertices.map(vertex => vertex.position);
+  const positions = mapTriple(vertices, vertex => vertex.position);
   const weights = getBarycentricWeights(
-    positions.map(CAMERA.project),
+    mapTriple(positions, CAMERA.project),
     pixelIndex % CAMERA.width,
     Math.floor(pixelIndex / CAMERA.width),
   );
   const [u, v] = interpolateVectors(
-    vertices.map(vertex => [vertex.u, vertex.v, 0]),
+    mapTriple(vertices, (vertex): Vector => [vertex.u, vertex.v, 0]),
     weights,
   );
   const localPosition = interpolateVectors(
-    vertices.map(vertex => vertex.localPosition),
+    mapTriple(vertices, vertex => vertex.localPosition),
     weights,
   );
   const faceNormal = cross(
@@ -94,7 +95,9 @@ function collectFragments(
   const fragments: Fragment[] = [];
   buffer.triangleIndices.forEach((triangleIndex, pixelIndex) => {
     if (triangleIndex >= 0) {
-      fragments.push(createFragment(triangles[triangleIndex], pixelIndex));
+      fragments.push(
+        createFragment(getElement(triangles, triangleIndex), pixelIndex),
+      );
     }
   });
   return fragments;
@@ -108,11 +111,12 @@ function compositePixel(
   alpha: number,
 ): void {
   const offset = pixelIndex * 4;
-  const backdropAlpha = (pixels[offset + 3] / 255) * (1 - alpha);
+  const backdropAlpha = (getElement(pixels, offset + 3) / 255) * (1 - alpha);
   const resultAlpha = alpha + backdropAlpha;
   color.forEach((value, channel) => {
     pixels[offset + channel] =
-      (value * 255 * alpha + pixels[offset + channel] * backdropAlpha) /
+      (value * 255 * alpha +
+        getElement(pixels, offset + channel) * backdropAlpha) /
       resultAlpha;
   });
   pixels[offset + 3] = resultAlpha * 255;
@@ -138,8 +142,8 @@ export function renderScene(scene: Scene): RawImage {
   fragments.forEach((fragment, index) => {
     const color = shadeFragment(
       fragment,
-      key[index],
-      sky[index],
+      getElement(key, index),
+      getElement(sky, index),
       getHighlight(fragment, halfVector),
     );
     compositePixel(pixels, fragment.pixelIndex, color, 1);
@@ -155,7 +159,8 @@ export function renderScene(scene: Scene): RawImage {
   )) {
     const { pixelIndex, normal, material, opacity } = fragment;
     if (
-      transparentBuffer.depths[pixelIndex] > opaqueBuffer.depths[pixelIndex]
+      getElement(transparentBuffer.depths, pixelIndex) >
+      getElement(opaqueBuffer.depths, pixelIndex)
     ) {
       const highlight = getHighlight(fragment, halfVector);
       const fresnel =

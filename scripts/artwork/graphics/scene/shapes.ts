@@ -1,3 +1,4 @@
+import type { TripleIndex } from '../arrays';
 import { sampleSpline } from '../math';
 import {
   createSurface,
@@ -124,7 +125,7 @@ export function createRoundedBox(
   // With even vertex counts between the axes, each octant of a sphere moves to one corner.
   const box = createSurface(33, 18, material, (u, v) => {
     const direction = getSphereDirection(u + 1 / 64, v);
-    const getCoordinate = (axis: number) =>
+    const getCoordinate = (axis: TripleIndex) =>
       direction[axis] * cornerRadius +
       Math.sign(direction[axis]) * (size[axis] / 2 - cornerRadius);
     const isPole = v === 0 || v === 1;

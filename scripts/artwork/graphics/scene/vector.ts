@@ -1,3 +1,4 @@
+import { getElement, type TripleIndex } from '../arrays';
 import { sampleSpline } from '../math';
 
 /** x points right, y up and z towards the viewer. */
@@ -42,13 +43,17 @@ export function normalize(vector: Vector): Vector {
 /** Parses `'x,y,z x,y,z …'`; an omitted z is 0. */
 export function parseVectors(vectors: string): Vector[] {
   return vectors.split(' ').map(components => {
-    const [x, y, z = 0] = components.split(',').map(Number);
-    return [x, y, z];
+    const coordinates = components.split(',').map(Number);
+    return [
+      getElement(coordinates, 0),
+      getElement(coordinates, 1),
+      coordinates[2] ?? 0,
+    ];
   });
 }
 
 export function sampleCurve(path: readonly Vector[], ratio: number): Vector {
-  const sampleAxis = (axis: number) =>
+  const sampleAxis = (axis: TripleIndex) =>
     sampleSpline(
       path.map(point => point[axis]),
       ratio,
