@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { createStyles, TOUCH_TARGET, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import type { ChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -57,6 +56,12 @@ export function Chip({
   );
 }
 
+/** Wraps chips onto lines. Their touch targets already space the lines. */
+export function ChipRow(props: Omit<ViewProps, 'style'>): ReactElement {
+  const styles = useStyles();
+  return <View {...props} style={styles.row} />;
+}
+
 export function ChipGroup<Value extends string>({
   accessibilityLabel,
   options,
@@ -64,15 +69,8 @@ export function ChipGroup<Value extends string>({
   onChange,
   fill,
 }: ChoiceProps<Value> & Pick<ChipProps, 'fill'>): ReactElement {
-  const styles = useStyles();
   return (
-    <Row
-      role="radiogroup"
-      aria-label={accessibilityLabel}
-      isWrapping
-      gap={0}
-      style={styles.group}
-    >
+    <ChipRow role="radiogroup" aria-label={accessibilityLabel}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -82,12 +80,12 @@ export function ChipGroup<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 
 const useStyles = createStyles(() => ({
-  group: { columnGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   target: {
     justifyContent: 'center',
     maxWidth: '100%',

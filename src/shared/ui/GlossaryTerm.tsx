@@ -6,8 +6,8 @@ import {
 } from '../../content/glossary';
 import { useLanguage } from '../hooks/useAppState';
 import { createStyles, GUTTER, RADII } from '../theme';
-import { Chip } from './Chip';
-import { Column, Row } from './Layout';
+import { Chip, ChipRow } from './Chip';
+import { Column } from './Layout';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
@@ -47,10 +47,9 @@ interface LinksProps {
 export function GlossaryLinks({ termIds, fill }: LinksProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const [openTermId, setOpenTermId] = useState<GlossaryTermId | null>(null);
   return (
-    <Row isWrapping gap={0} style={styles.links}>
+    <ChipRow>
       {termIds.map(termId => {
         const term = GLOSSARY_TERMS_BY_ID[termId].term[language];
         return (
@@ -70,12 +69,11 @@ export function GlossaryLinks({ termIds, fill }: LinksProps): ReactElement {
           onClose={() => setOpenTermId(null)}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  links: { columnGap: 8 },
   example: {
     padding: GUTTER,
     borderRadius: RADII.control,

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { addCustomTask, updateTask } from '../../../../data/routineEditing';
 import { TEXT_LIMITS } from '../../../../domain/limits';
@@ -12,8 +11,7 @@ import { useFieldSchemas } from '../../../../shared/forms/useFieldSchemas';
 import { useSnackbar } from '../../../../shared/hooks/useSnackbar';
 import { useWrite } from '../../../../shared/hooks/useWrite';
 import { Button } from '../../../../shared/ui/Button';
-import { Chip } from '../../../../shared/ui/Chip';
-import { Row } from '../../../../shared/ui/Layout';
+import { Chip, ChipRow } from '../../../../shared/ui/Chip';
 
 const SUGGESTIONS = [
   'wipeLeaves',
@@ -68,7 +66,7 @@ export function CustomTaskModal({ task, onClose }: Props): ReactElement {
         onSubmitEditing={formState.isSubmitting ? undefined : () => saveTask()}
       />
       {!task && (
-        <Row isWrapping gap={0} style={styles.suggestions}>
+        <ChipRow>
           {SUGGESTIONS.map(suggestion => {
             const label = t(`routine.suggestions.${suggestion}`);
             return (
@@ -84,7 +82,7 @@ export function CustomTaskModal({ task, onClose }: Props): ReactElement {
               />
             );
           })}
-        </Row>
+        </ChipRow>
       )}
       <Button
         label={t('common:actions.save')}
@@ -94,5 +92,3 @@ export function CustomTaskModal({ task, onClose }: Props): ReactElement {
     </FormModal>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { columnGap: 8 } });
