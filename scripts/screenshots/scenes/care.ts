@@ -82,6 +82,11 @@ const openTaskMenu: Action = page =>
 const editAiringWindow: Action = page =>
   page.getByRole('button', { name: /09:00–/ }).click();
 
+const failNextRead: Action = page =>
+  page.evaluate(() =>
+    window.sprigday.services.database.failNext('FROM airing_windows'),
+  );
+
 const openRoutine = pressButton('care:routine.title');
 const openWater = pressButton('care:water.summary');
 const openPests = pressButton('care:pests.summary');
@@ -111,7 +116,12 @@ function createScene(
 }
 
 export const CARE_SCENES: Scene[] = [
-  createScene('care-home', DEMO, tickTasks(1)),
+  createScene(
+    'care-home',
+    DEMO,
+    tickTasks(1),
+    scrollToText('care:routine.title'),
+  ),
   createScene('care-home-empty', {}),
   createScene('care-home-all-done', DEMO, tickTasks(3)),
   createScene('care-home-large', { scenario: 'large' }),
@@ -212,6 +222,13 @@ export const CARE_SCENES: Scene[] = [
     openAiring,
     pressButton('care:airing.add'),
     pressSave,
+  ),
+  createScene(
+    'care-airing-error',
+    {},
+    scrollToText('care:routine.empty.title'),
+    failNextRead,
+    openAiring,
   ),
   createScene('care-airing-empty', {}, openAiring),
   createScene(

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStyles, TOUCH_TARGET, useTheme } from '../theme';
 import { Text } from '../ui/Text';
@@ -6,6 +6,8 @@ import { Field, type FieldProps, useFieldStyles } from './Field';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** A second way to set the value, such as a slider, shown before it. */
+  leading?: ReactNode;
   /** A unit shown after the value. */
   suffix?: string;
   ref?: Ref<TextInput>;
@@ -15,6 +17,7 @@ export function TextField({
   label,
   hint,
   error,
+  leading,
   suffix,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -31,6 +34,7 @@ export function TextField({
           error !== undefined && fieldStyles.invalidBox,
         ]}
       >
+        {leading}
         <TextInput
           {...inputProps}
           aria-label={label}

@@ -20,9 +20,9 @@ const SHARED_DRAWING_COLORS = {
 
 const DARK_DRAWING_COLORS = {
   ...SHARED_DRAWING_COLORS,
-  wall: '#10362F',
-  wallGlow: '#1D5A52',
-  floor: '#0B2A23',
+  wall: '#1A4B54',
+  wallGlow: '#2C7274',
+  floor: '#15383F',
   frame: '#D5E6DD',
   sky: '#5FB0DC',
   leaf: '#52C08A',

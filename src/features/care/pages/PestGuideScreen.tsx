@@ -10,6 +10,7 @@ import { ScrollScreen } from '../../../shared/ui/Screen';
 import { Text } from '../../../shared/ui/Text';
 import { GUIDE_TERM_IDS } from '../components/pests/guideTermIds';
 import { PestCard } from '../components/pests/PestCard';
+import { SafetyNotesCard } from '../components/pests/SafetyNotesCard';
 import { SaveTreatmentCard } from '../components/pests/SaveTreatmentCard';
 import { TreatmentSteps } from '../components/pests/TreatmentSteps';
 
@@ -38,14 +39,7 @@ export function PestGuideScreen({
         </Text>
         <Text color="secondaryText">{guide.explanation[language]}</Text>
       </PestCard>
-      <Notice
-        icon="paw"
-        color="fertilise"
-        title={t('pests.safety')}
-        message={guide.safetyNotes
-          .map(safetyNote => safetyNote[language])
-          .join('\n\n')}
-      />
+      <SafetyNotesCard notes={guide.safetyNotes} />
       <TreatmentSteps
         steps={guide.steps}
         doneIndices={doneIndices}

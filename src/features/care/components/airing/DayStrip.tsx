@@ -49,12 +49,12 @@ function Sky(): ReactElement {
     <>
       <Defs>
         <LinearGradient id={gradientId}>
-          <Stop offset={0.12} stopColor={palette.night} />
-          <Stop offset={0.27} stopColor={palette.dusk} />
-          <Stop offset={0.4} stopColor={palette.sky} />
-          <Stop offset={0.62} stopColor={palette.sky} />
+          <Stop offset={0.08} stopColor={palette.night} />
+          <Stop offset={0.26} stopColor={palette.dusk} />
+          <Stop offset={0.44} stopColor={palette.sky} />
+          <Stop offset={0.58} stopColor={palette.sky} />
           <Stop offset={0.76} stopColor={palette.dusk} />
-          <Stop offset={0.9} stopColor={palette.night} />
+          <Stop offset={0.94} stopColor={palette.night} />
         </LinearGradient>
       </Defs>
       <Rect

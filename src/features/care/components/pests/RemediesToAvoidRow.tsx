@@ -27,7 +27,7 @@ export function RemediesToAvoidRow(): ReactElement {
           onClose={() => setIsOpen(false)}
         >
           {REMEDIES_TO_AVOID.map(({ id, name, reason }) => (
-            <Column key={id} accessible tabIndex={0} gap={2}>
+            <Column key={id} accessible gap={2}>
               <Text variant="subtitle" color="danger">
                 {name[language]}
               </Text>

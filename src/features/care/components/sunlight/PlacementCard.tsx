@@ -18,6 +18,37 @@ import type { DistanceField } from '../../hooks/useDistanceField';
 const STEPS_PER_METRE = 10;
 const MAX_STEP = MAX_LIT_DISTANCE_M * STEPS_PER_METRE;
 
+interface SliderProps {
+  distanceM: number;
+  onChange: (distanceM: number) => void;
+}
+
+function DistanceSlider({ distanceM, onChange }: SliderProps): ReactElement {
+  const { t } = useTranslation('care');
+  const { colors } = useTheme();
+  const step = Math.min(MAX_STEP, Math.round(distanceM * STEPS_PER_METRE));
+  return (
+    <Slider
+      aria-label={t('sunlight.slider')}
+      aria-valuemin={0}
+      aria-valuemax={MAX_STEP}
+      aria-valuenow={step}
+      aria-valuetext={t('sunlight.metres', {
+        distance: step / STEPS_PER_METRE,
+      })}
+      maximumValue={MAX_STEP}
+      step={1}
+      value={step}
+      onValueChange={newStep => onChange(newStep / STEPS_PER_METRE)}
+      tapToSeek
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.border}
+      thumbTintColor={colors.accent}
+      style={styles.slider}
+    />
+  );
+}
+
 interface Props {
   direction: WindowDirection;
   onChangeDirection: (direction: WindowDirection) => void;
@@ -30,11 +61,6 @@ export function PlacementCard({
   distanceField: { text, setText, distanceM, error },
 }: Props): ReactElement {
   const { t } = useTranslation('care');
-  const { colors } = useTheme();
-  const step = Math.min(
-    MAX_STEP,
-    Math.round((distanceM ?? 0) * STEPS_PER_METRE),
-  );
   return (
     <Card>
       <Field label={t('sunlight.direction')}>
@@ -48,30 +74,14 @@ export function PlacementCard({
           onChange={onChangeDirection}
         />
       </Field>
-      <Slider
-        aria-label={t('sunlight.slider')}
-        aria-valuemin={0}
-        aria-valuemax={MAX_STEP}
-        aria-valuenow={step}
-        aria-valuetext={t('sunlight.metres', {
-          distance: step / STEPS_PER_METRE,
-        })}
-        maximumValue={MAX_STEP}
-        step={1}
-        value={step}
-        onValueChange={newStep => {
-          if (newStep !== step) {
-            setText(String(newStep / STEPS_PER_METRE));
-          }
-        }}
-        tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
-      />
       <TextField
         label={t('sunlight.distance')}
+        leading={
+          <DistanceSlider
+            distanceM={distanceM ?? 0}
+            onChange={value => setText(String(value))}
+          />
+        }
         suffix={t('units.metre')}
         inputMode="decimal"
         selectTextOnFocus
@@ -84,5 +94,5 @@ export function PlacementCard({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET, marginVertical: -8 },
+  slider: { flex: 2, height: TOUCH_TARGET, marginLeft: 10 },
 });

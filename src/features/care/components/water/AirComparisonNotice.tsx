@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { convertTemperatureDifference } from '../../../../domain/temperature';
 import {
   compareWaterWithAir,
@@ -8,6 +9,7 @@ import {
 import { useSeason, useSetting } from '../../../../shared/hooks/useAppState';
 import { useFormatters } from '../../../../shared/hooks/useFormatters';
 import { Notice } from '../../../../shared/ui/Notice';
+import { WeatherAttribution } from '../../../weather';
 
 interface Props {
   range: WaterRange;
@@ -42,19 +44,24 @@ export function AirComparisonNotice({ range, airTempC }: Props): ReactElement {
     difference: `${degrees}\u00a0°${unit}`,
   };
   const comparison = degrees === 0 ? 'inRange' : air;
-  return hasWinterWarning ? (
-    <Notice
-      icon="snowflake-alert"
-      color="danger"
-      title={t('water.winterWarning.title')}
-      message={t('water.winterWarning.message', values)}
-    />
-  ) : (
-    <Notice
-      icon="cloud-outline"
-      color="water"
-      title={t('water.air.title', values)}
-      message={t(`water.air.${comparison}`, values)}
-    />
+  return (
+    <View>
+      {hasWinterWarning ? (
+        <Notice
+          icon="snowflake-alert"
+          color="danger"
+          title={t('water.winterWarning.title')}
+          message={t('water.winterWarning.message', values)}
+        />
+      ) : (
+        <Notice
+          icon="cloud-outline"
+          color="water"
+          title={t('water.air.title', values)}
+          message={t(`water.air.${comparison}`, values)}
+        />
+      )}
+      <WeatherAttribution />
+    </View>
   );
 }

@@ -108,14 +108,21 @@ export function Thermometer({ range, airTempC }: Props): ReactElement {
       />
       <Rect
         x={minX}
-        y={y - 11}
+        y={y - 12}
         width={maxX - minX}
-        height={22}
-        rx={6}
+        height={24}
+        rx={7}
         fill={colors.accent}
-        fillOpacity={0.45}
-        stroke={colors.accent}
-        strokeWidth={2.5}
+        stroke={palette.floor}
+        strokeWidth={2}
+      />
+      <Path
+        d={`M${(minX + maxX) / 2 - 5} ${y}l3.5 4l6.5-8`}
+        fill="none"
+        stroke={colors.onAccent}
+        strokeWidth={2.2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
       />
       {TICKS[unit].map(tick => (
         <G key={tick} transform={`translate(${getScaleX(tick, unit)} ${y})`}>
