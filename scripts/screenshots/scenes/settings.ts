@@ -36,7 +36,7 @@ async function chooseSydney(page: Page, t: Translate): Promise<void> {
 }
 
 export const SETTINGS_SCENES: Scene[] = [
-  { name: 'settings', run: openSettings },
+  { name: 'settings-top', run: openSettings },
   {
     name: 'settings-notifications-denied',
     query: { notifications: 'denied' },

@@ -17,7 +17,11 @@ export function Column({
   return (
     <View
       {...viewProps}
-      style={[{ gap }, isFlexible && styles.flexible, style]}
+      style={[
+        { rowGap: gap, columnGap: gap },
+        isFlexible && styles.flexible,
+        style,
+      ]}
     />
   );
 }

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import type { GlossaryTermId } from '../../../content/glossary';
+import type { Language } from '../../../domain/language';
+import { useLanguage } from '../../../shared/hooks/useAppState';
 import { useContentStyle } from '../../../shared/hooks/useLayout';
 import { GAP, GUTTER } from '../../../shared/theme';
 import { GlossaryTermModal } from '../../../shared/ui/GlossaryTerm';
@@ -10,17 +12,15 @@ import { GlossaryFilters } from './GlossaryFilters';
 import { GlossaryTile } from './GlossaryTile';
 import { NoGlossaryResults } from './NoGlossaryResults';
 
-/** Fits the longest word of a term, "Photosynthesis", at the default text size. */
-const MIN_TILE_WIDTH = 150;
+/** Fits the longest word of a term, such as "Photosynthesis", at the default text size. */
+const MIN_TILE_WIDTHS: Record<Language, number> = { en: 150, zh: 136 };
 const INITIAL_ROW_COUNT = 5;
 
 function useTileLayout(): { columnCount: number; tileWidth: number } {
   const { width, fontScale } = useWindowDimensions();
+  const minTileWidth = MIN_TILE_WIDTHS[useLanguage()] * fontScale;
   const rowWidth = width - 2 * GUTTER + GAP;
-  const columnCount = Math.max(
-    1,
-    Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + GAP)),
-  );
+  const columnCount = Math.max(1, Math.floor(rowWidth / (minTileWidth + GAP)));
   return { columnCount, tileWidth: rowWidth / columnCount - GAP };
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../../shared/hooks/useAppState';
 import { usePermissionStatus } from '../../../shared/hooks/usePermission';
 import { useServices } from '../../../shared/hooks/useServices';
-import { createStyles, RADII } from '../../../shared/theme';
-import { IconDisc } from '../../../shared/ui/Icon';
+import { createStyles, GAP, GUTTER, RADII } from '../../../shared/theme';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { RowIcon } from '../../../shared/ui/RowIcon';
 
 /** Shown while reminders are on in the app but blocked by the system. */
 export function NotificationsDeniedNotice(): ReactElement | null {
@@ -21,7 +21,7 @@ export function NotificationsDeniedNotice(): ReactElement | null {
     <ListRow
       title={t('denied.title')}
       detail={t('denied.message')}
-      leading={<IconDisc name="bell-off-outline" color="danger" size={40} />}
+      leading={<RowIcon name="bell-off-outline" color="danger" />}
       onPress={() => permissions.openSettings()}
       style={styles.notice}
     />
@@ -30,7 +30,8 @@ export function NotificationsDeniedNotice(): ReactElement | null {
 
 const useStyles = createStyles(({ colors }) => ({
   notice: {
-    padding: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: GAP,
     borderRadius: RADII.row,
     backgroundColor: colors.surface,
   },
