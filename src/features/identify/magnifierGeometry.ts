@@ -11,18 +11,29 @@ const ZOOM_STEPS = [MIN_ZOOM, 2, 4, MAX_ZOOM];
 /** Half of the readout's last digit: a zoom this close to a step counts as that step. */
 export const ZOOM_TOLERANCE = 0.05;
 
-export interface Size {
+/** The least part of the leaf's height that a short viewport shows at 1×. */
+const MIN_VISIBLE_FRACTION = 0.75;
+
+interface Size {
   width: number;
   height: number;
 }
 
-/** Returns the largest size with the leaf's aspect ratio that fits in `bounds`. */
-export function fitLeaf(
+export interface MagnifierLayout {
+  /** The size of the leaf at 1×. */
+  leafSize: Size;
+  viewportHeight: number;
+}
+
+/** Fills the width of `bounds`, unless that would hide more of the leaf than `MIN_VISIBLE_FRACTION` allows. */
+export function calculateLayout(
   { widthPx, heightPx }: Pick<LeafPicture, 'widthPx' | 'heightPx'>,
   bounds: Size,
-): Size {
-  const scale = Math.min(bounds.width / widthPx, bounds.height / heightPx);
-  return { width: widthPx * scale, height: heightPx * scale };
+): MagnifierLayout {
+  const maxLeafHeight = bounds.height / MIN_VISIBLE_FRACTION;
+  const scale = Math.min(bounds.width / widthPx, maxLeafHeight / heightPx);
+  const leafSize = { width: widthPx * scale, height: heightPx * scale };
+  return { leafSize, viewportHeight: Math.min(leafSize.height, bounds.height) };
 }
 
 export function getNextZoomStep(zoom: number): number {

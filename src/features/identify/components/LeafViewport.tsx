@@ -21,9 +21,9 @@ export function LeafViewport({ species, magnifier }: Props): ReactElement {
   const language = useLanguage();
   const styles = useStyles();
   const { image, hotspots } = LEAVES[species.id];
-  const { zoom, leafSize } = magnifier;
+  const { zoom, leafSize, viewportHeight } = magnifier;
   return (
-    <View style={[styles.viewport, { height: leafSize.height }]}>
+    <View style={[styles.viewport, { height: viewportHeight }]}>
       <ResumableZoom
         ref={magnifier.zoomRef}
         minScale={MIN_ZOOM}
@@ -35,7 +35,7 @@ export function LeafViewport({ species, magnifier }: Props): ReactElement {
         <View style={leafSize}>
           <Image
             accessible
-            alt={t('magnifier.image', { name: species.name[language] })}
+            aria-label={t('magnifier.image', { name: species.name[language] })}
             source={image}
             // Android otherwise decodes at the view's size, which blurs the zoomed leaf.
             resizeMethod="none"

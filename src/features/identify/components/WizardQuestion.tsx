@@ -13,6 +13,9 @@ import { FadeIn } from '../../../shared/ui/motion';
 import { Text } from '../../../shared/ui/Text';
 import { Tick } from '../../../shared/ui/Tick';
 
+const MIN_ILLUSTRATION_WIDTH = 110;
+const MAX_ILLUSTRATION_WIDTH = 288;
+/** Approximate heights: the bars with the question, and one option. */
 const FIXED_HEIGHT = 360;
 const OPTION_HEIGHT = 68;
 
@@ -40,7 +43,10 @@ interface Props<Value> extends AnswerProps<Value> {
 function useIllustrationWidth(optionCount: number): number {
   const { height } = useWindowDimensions();
   const freeHeight = height - FIXED_HEIGHT - optionCount * OPTION_HEIGHT;
-  return Math.min(260, Math.max(120, (freeHeight * 4) / 3));
+  return Math.min(
+    MAX_ILLUSTRATION_WIDTH,
+    Math.max(MIN_ILLUSTRATION_WIDTH, (freeHeight * 4) / 3),
+  );
 }
 
 export function WizardQuestion<Value>({
@@ -61,7 +67,7 @@ export function WizardQuestion<Value>({
   return (
     <>
       <Illustration name={illustration} width={illustrationWidth} />
-      <Column gap={2}>
+      <Column gap={2} style={styles.question}>
         <Text role="heading" variant="title" isCentered>
           {question}
         </Text>
@@ -97,6 +103,7 @@ export function WizardQuestion<Value>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  question: { marginBottom: 4 },
   option: {
     padding: 8,
     paddingHorizontal: 12,

@@ -5,23 +5,21 @@ import type { ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import type { LeafPicture } from '../../../content/leaves';
 import { GUTTER } from '../../../shared/theme';
 import {
-  fitLeaf,
+  calculateLayout,
   getNextZoomStep,
   getPreviousZoomStep,
   MIN_ZOOM,
-  type Size,
+  type MagnifierLayout,
   TIP_ZOOM,
 } from '../magnifierGeometry';
 
 /** The rest of the window's height is for the header and the tips. */
 const MAX_VIEWPORT_HEIGHT_FRACTION = 0.54;
 
-export interface Magnifier {
+export interface Magnifier extends MagnifierLayout {
   zoomRef: RefObject<ResumableZoomRefType | null>;
   /** The current zoom, updated on the UI thread. */
   zoom: SharedValue<number>;
-  /** The size of the leaf at 1×. */
-  leafSize: Size;
   openTipIndex: number | null;
   /** A worklet. */
   handleTransform: (transform: { scale: number }) => void;
@@ -36,7 +34,7 @@ export function useMagnifier(leaf: LeafPicture): Magnifier {
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const zoom = useSharedValue(MIN_ZOOM);
   const [openTipIndex, setOpenTipIndex] = useState<number | null>(null);
-  const leafSize = fitLeaf(leaf, {
+  const { leafSize, viewportHeight } = calculateLayout(leaf, {
     width: width - 2 * GUTTER,
     height: height * MAX_VIEWPORT_HEIGHT_FRACTION,
   });
@@ -69,6 +67,7 @@ export function useMagnifier(leaf: LeafPicture): Magnifier {
     zoomRef,
     zoom,
     leafSize,
+    viewportHeight,
     openTipIndex,
     handleTransform,
     zoomIn: () => zoomRef.current?.zoom(getNextZoomStep(zoom.get())),

@@ -23,6 +23,7 @@ export function LocationTile({ isSelected, ...rowProps }: Props): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
+    minHeight: 60,
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: RADII.row,

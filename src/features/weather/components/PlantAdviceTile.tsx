@@ -6,12 +6,13 @@ import {
   useScheduleContext,
   useSeason,
 } from '../../../shared/hooks/useAppState';
+import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIntervalExplanation } from '../../../shared/hooks/useIntervalExplanation';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { type ColorName, createStyles } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/Card';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
-import { Row } from '../../../shared/ui/Layout';
+import { Column, Row } from '../../../shared/ui/Layout';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { PlantThumbnail } from '../../../shared/ui/PlantImage';
 import { Text } from '../../../shared/ui/Text';
@@ -35,12 +36,27 @@ function AdviceRow({ icon, color, text }: AdviceRowProps): ReactElement {
   );
 }
 
+function IntervalFigure({ dayCount }: { dayCount: number }): ReactElement {
+  const { t } = useTranslation('weather');
+  const styles = useStyles();
+  return (
+    <Column gap={0} style={styles.figure}>
+      <Text variant="title" color="water">
+        {dayCount}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {t('plants.days', { count: dayCount })}
+      </Text>
+    </Column>
+  );
+}
+
 export const PlantAdviceTile = memo(function PlantAdviceCard({
   plant,
 }: {
   plant: GardenPlant;
 }) {
-  const { t } = useTranslation('weather');
+  const { getSpeciesName } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const explainInterval = useIntervalExplanation();
@@ -48,7 +64,7 @@ export const PlantAdviceTile = memo(function PlantAdviceCard({
   const { weather } = useScheduleContext();
   const season = useSeason();
   const baseIntervalDays = plant.care.waterIntervalDays;
-  const count = calculateWateringIntervalDays(
+  const intervalDays = calculateWateringIntervalDays(
     baseIntervalDays,
     season,
     weather,
@@ -57,7 +73,8 @@ export const PlantAdviceTile = memo(function PlantAdviceCard({
     <Card style={styles.card}>
       <ListRow
         title={plant.nickname}
-        detail={t('plants.interval', { count })}
+        detail={getSpeciesName(plant)}
+        trailing={<IntervalFigure dayCount={intervalDays} />}
         leading={<PlantThumbnail plant={plant} />}
         onPress={() =>
           navigation.navigate('PlantDetail', { plantId: plant.id })
@@ -79,6 +96,7 @@ export const PlantAdviceTile = memo(function PlantAdviceCard({
 
 const useStyles = createStyles(() => ({
   card: { gap: 10, padding: 14 },
+  figure: { alignItems: 'center' },
   advice: { alignItems: 'flex-start' },
   adviceText: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { City } from '../../../content/cities';
+import type { Language } from '../../../domain/language';
 import { useLanguage } from '../../../shared/hooks/useAppState';
 import { useContentStyle } from '../../../shared/hooks/useLayout';
 import { Button } from '../../../shared/ui/Button';
@@ -24,6 +25,14 @@ function useCityList(query: string, selectedCity: City | null): City[] {
       ? [initialCity, ...cities.filter(city => city !== initialCity)]
       : cities;
   }, [initialCity, language, query]);
+}
+
+/** Undefined for a city that is its own region, such as Beijing. */
+function getRegionDetail(
+  { name, region }: City,
+  language: Language,
+): string | undefined {
+  return region[language] === name[language] ? undefined : region[language];
 }
 
 export function CityPickerScreen(): ReactElement {
@@ -56,7 +65,7 @@ export function CityPickerScreen(): ReactElement {
           renderItem={({ item: city }) => (
             <LocationTile
               title={city.name[language]}
-              detail={city.region[language]}
+              detail={getRegionDetail(city, language)}
               isSelected={city === selectedCity}
               onPress={() => chooseCity(city)}
             />
