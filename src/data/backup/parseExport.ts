@@ -53,7 +53,8 @@ function parseJson(fileText: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    const cause = text.startsWith('{') ? 'damagedJson' : 'foreignFile';
+    const isExport = text.startsWith('{') || text.includes(`"${FORMAT_NAME}"`);
+    const cause = isExport ? 'damagedJson' : 'foreignFile';
     throw new RestoreRefusedError({ cause });
   }
 }

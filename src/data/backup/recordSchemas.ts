@@ -13,6 +13,7 @@ import { type RoutineTask, TASK_SOURCES } from '../../domain/routine';
 import { PLANT_SPECIES_IDS } from '../../domain/species';
 import { wizardAnswerSchema } from '../../domain/wizardAnswers';
 import { clockTimeSchema, settingsSchema } from '../settings';
+import { FORMAT_VERSION } from './format';
 import {
   allowNull,
   createCheck,
@@ -140,7 +141,7 @@ const collectionSchema = z.array(z.unknown());
 
 /** Every collection is required: reading a missing one as empty would discard history unnoticed. */
 export const envelopeSchema = z.object({
-  formatVersion: z.literal(1),
+  formatVersion: z.literal(FORMAT_VERSION),
   exportedAt: instantSchema,
   plants: collectionSchema,
   careEvents: collectionSchema,

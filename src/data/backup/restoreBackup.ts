@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 import type { Services } from '../../services';
-import type { SqlExecutor } from '../../services/database';
 import type { ProgressListener } from '../../services/files';
 import {
   getPhotoDirectory,
@@ -8,25 +7,17 @@ import {
   removeUnreferencedPhotos,
   runWithPhotoLock,
 } from '../photoStorage';
-import { insertRows, type Table } from '../repositories/table';
 import { getDefaultSettings, loadSettings, storedSettings } from '../settings';
 import { storedWeatherCache } from '../weatherCache';
-import {
-  COLLECTION_NAMES,
-  COLLECTION_TABLES,
-  deleteAllRows,
-  type RowOf,
-} from './collections';
-import type { BackupData, CollectionName } from './format';
+import type { BackupData } from './format';
 import { discardRestore, type PreparedRestore } from './prepareRestore';
 import { createProgressCounter, scaleProgress } from './progress';
+import { replaceRows } from './replaceRows';
 import {
   deleteSettingsRollback,
   rollBackUncommittedSettings,
   saveSettingsRollback,
 } from './settingsRollback';
-
-const ROWS_PER_PROGRESS_STEP = 4000;
 
 /**
  * Moves the extracted photos into app storage without touching an existing file.
@@ -63,20 +54,6 @@ async function addPhotos(
   };
 }
 
-async function insertCollection<Name extends CollectionName>(
-  transaction: SqlExecutor,
-  name: Name,
-  rows: readonly RowOf<Name>[],
-  addProgress: (rowCount: number) => void,
-): Promise<void> {
-  const table: Table<RowOf<Name>> = COLLECTION_TABLES[name];
-  for (let start = 0; start < rows.length; start += ROWS_PER_PROGRESS_STEP) {
-    const batch = rows.slice(start, start + ROWS_PER_PROGRESS_STEP);
-    await insertRows(transaction, table, batch);
-    addProgress(batch.length);
-  }
-}
-
 /** The transaction's commit is the last step, and the only one that makes the restore take effect. */
 async function replaceData(
   services: Services,
@@ -88,17 +65,9 @@ async function replaceData(
   if (settings.locationMode !== locationMode || settings.city !== city) {
     await storedWeatherCache.remove(services);
   }
-  const addProgress = createProgressCounter(
-    onProgress,
-    COLLECTION_NAMES.reduce((count, name) => count + data[name].length, 0),
-  );
-
   await saveSettingsRollback(services);
   await services.database.transaction(async transaction => {
-    await deleteAllRows(transaction);
-    for (const name of COLLECTION_NAMES) {
-      await insertCollection(transaction, name, data[name], addProgress);
-    }
+    await replaceRows(transaction, data, onProgress);
     await deleteSettingsRollback(transaction);
     await storedSettings.save(services, settings);
   });

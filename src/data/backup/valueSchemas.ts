@@ -53,9 +53,16 @@ export const idSchema = z.guid();
 
 export const dateSchema = z.iso.date();
 
+/** Other tools write a space for the `T`, and `+0800` for `+08:00`. */
+function normalizeInstant(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** Converts ISO 8601 with an offset to epoch milliseconds. */
 export const instantSchema = z.pipe(
-  z.iso.datetime({ offset: true }),
+  z
+    .string()
+    .check(z.overwrite(normalizeInstant), z.iso.datetime({ offset: true })),
   z.transform((text: string) => Date.parse(text)),
 );
 

@@ -29,6 +29,7 @@ const REFUSED_FILES: [string, FileContents, FileProblem['cause']][] = [
     strToU8(JSON_TEXT).slice(0, CHINESE_BYTE_OFFSET + 1),
     'damagedJson',
   ],
+  ['JSON after a comment', `// My garden\n${JSON_TEXT}`, 'damagedJson'],
   ['JSON in UTF-16', Buffer.from(`\ufeff${JSON_TEXT}`, 'utf16le'), 'notUtf8'],
   [
     'JSON in Latin-1',

@@ -144,9 +144,13 @@ it('accepts a date after the device’s clock', async () => {
   expect(plants[0]?.acquiredOn).toBe('2099-01-01');
 });
 
-it('reads an instant with an offset', async () => {
+it.each([
+  '2027-04-02T08:00:00+08:00',
+  '2027-04-02T08:00:00+0800',
+  '2027-04-02 00:00:00Z',
+])('reads the instant %s', async at => {
   const { careEvents } = await parseEdited(
-    root => (root.careEvents[1].at = '2027-04-02T08:00:00+08:00'),
+    root => (root.careEvents[1].at = at),
   );
   expect(careEvents[1]?.at).toBe(Date.UTC(2027, 3, 2));
 });

@@ -175,6 +175,13 @@ it('discards the weather of another location', async () => {
   expect(await storedWeatherCache.load(services)).toBeNull();
 });
 
+it('keeps every table, index and constraint', async () => {
+  const sql = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+  const expectedSchema = await services.database.query(sql);
+  await restoreFile(services, JSON_TEXT);
+  expect(await services.database.query(sql)).toEqual(expectedSchema);
+});
+
 it('emits one change for all data', async () => {
   const listener = jest.fn();
   services.dataChanges.subscribe(listener);
