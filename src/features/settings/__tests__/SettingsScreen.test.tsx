@@ -17,8 +17,10 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-function expectStoredSettings(expected: Partial<Settings>): Promise<void> {
-  return waitFor(async () =>
+async function expectStoredSettings(
+  expected: Partial<Settings>,
+): Promise<void> {
+  await waitFor(async () =>
     expect(await loadSettings(services)).toMatchObject(expected),
   );
 }
