@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -10,7 +10,8 @@ async function pressControl(
   role: 'button' | 'radio' | 'switch' | 'tab',
   name: string | RegExp,
 ): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 async function openFromExplorer(name: RegExp): Promise<void> {

@@ -9,7 +9,6 @@ import { createStyles, RADII } from '../../../shared/theme';
 import type { Magnifier } from '../hooks/useMagnifier';
 import { MAX_ZOOM, MIN_ZOOM } from '../magnifierGeometry';
 import { Hotspot } from './Hotspot';
-import { ZoomControls } from './ZoomControls';
 
 interface Props {
   species: Species;
@@ -57,11 +56,6 @@ export function LeafViewport({ species, magnifier }: Props): ReactElement {
           ))}
         </View>
       </ResumableZoom>
-      <ZoomControls
-        zoom={zoom}
-        onZoomIn={magnifier.zoomIn}
-        onZoomOut={magnifier.zoomOut}
-      />
     </View>
   );
 }

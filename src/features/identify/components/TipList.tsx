@@ -5,7 +5,6 @@ import type { LeafTip } from '../../../content/species';
 import { useLanguage } from '../../../shared/hooks/useAppState';
 import { Card } from '../../../shared/ui/Card';
 import { ListRow } from '../../../shared/ui/ListRow';
-import { Text } from '../../../shared/ui/Text';
 import { TipNumber } from './TipNumber';
 
 interface Props {
@@ -19,9 +18,6 @@ export function TipList({ tips, onOpen }: Props): ReactElement {
   const language = useLanguage();
   return (
     <Card style={styles.card}>
-      <Text variant="caption" color="secondaryText">
-        {t('magnifier.hint')}
-      </Text>
       {tips.map(({ title, text }, index) => (
         <ListRow
           key={index}
@@ -39,5 +35,5 @@ export function TipList({ tips, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 12, paddingBottom: 4 },
+  card: { gap: 0, paddingVertical: 4 },
 });

@@ -14,6 +14,7 @@ import {
 } from '../../../shared/theme';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Layout';
+import { Text } from '../../../shared/ui/Text';
 import { MAX_ZOOM, MIN_ZOOM, ZOOM_TOLERANCE } from '../magnifierGeometry';
 
 // The native `text` prop of TextInput is the only text that the UI thread can set.
@@ -69,45 +70,51 @@ export function ZoomControls({
     },
   );
   return (
-    <Row gap={0} style={styles.controls}>
-      <IconButton
-        icon="minus"
-        color="onFill"
-        accessibilityLabel={t('magnifier.zoomOut')}
-        isDisabled={limit === 'min'}
-        onPress={onZoomOut}
-      />
-      <AnimatedTextInput
-        aria-label={t('magnifier.zoom')}
-        readOnly
-        animatedProps={readoutProps}
+    <Row>
+      <Text
+        variant="caption"
+        color="secondaryText"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.readout}
-      />
-      <IconButton
-        icon="plus"
-        color="onFill"
-        accessibilityLabel={t('magnifier.zoomIn')}
-        isDisabled={limit === 'max'}
-        onPress={onZoomIn}
-      />
+        style={styles.hint}
+      >
+        {t('magnifier.hint')}
+      </Text>
+      <Row gap={0} style={styles.controls}>
+        <IconButton
+          icon="minus"
+          accessibilityLabel={t('magnifier.zoomOut')}
+          isDisabled={limit === 'min'}
+          onPress={onZoomOut}
+        />
+        <AnimatedTextInput
+          aria-label={t('magnifier.zoom')}
+          readOnly
+          animatedProps={readoutProps}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.readout}
+        />
+        <IconButton
+          icon="plus"
+          accessibilityLabel={t('magnifier.zoomIn')}
+          isDisabled={limit === 'max'}
+          onPress={onZoomIn}
+        />
+      </Row>
     </Row>
   );
 }
 
 const useStyles = createStyles(({ colors, typography }) => ({
+  hint: { flex: 1, paddingLeft: 4 },
   controls: {
-    position: 'absolute',
-    right: 8,
-    bottom: 8,
     borderRadius: TOUCH_TARGET / 2,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.surface,
   },
   readout: {
     ...typography.label,
-    width: 44,
+    width: 48,
     padding: 0,
-    color: colors.onFill,
+    color: colors.text,
     textAlign: 'center',
     pointerEvents: 'none',
   },

@@ -13,8 +13,8 @@ import {
   TIP_ZOOM,
 } from '../magnifierGeometry';
 
-/** The rest of the window's height is for the header and the tips. */
-const MAX_VIEWPORT_HEIGHT_FRACTION = 0.54;
+/** The rest of the window's height is for the header, the zoom controls and the tips. */
+const MAX_VIEWPORT_HEIGHT_FRACTION = 0.51;
 
 export interface Magnifier extends MagnifierLayout {
   zoomRef: RefObject<ResumableZoomRefType | null>;

@@ -11,6 +11,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { LeafViewport } from '../components/LeafViewport';
 import { TipCard } from '../components/TipCard';
 import { TipList } from '../components/TipList';
+import { ZoomControls } from '../components/ZoomControls';
 import { useMagnifier } from '../hooks/useMagnifier';
 
 export function LeafMagnifierScreen({
@@ -21,11 +22,12 @@ export function LeafMagnifierScreen({
   const paddingBottom = Math.max(useBottomInset(), GAP);
   const species = SPECIES_BY_ID[route.params.speciesId];
   const magnifier = useMagnifier(LEAVES[species.id]);
-  const { openTipIndex, openTip, closeTip } = magnifier;
+  const { zoom, zoomIn, zoomOut, openTipIndex, openTip, closeTip } = magnifier;
   return (
     <Screen title={t('magnifier.title', { name: species.name[language] })}>
       <View style={styles.content}>
         <LeafViewport species={species} magnifier={magnifier} />
+        <ZoomControls zoom={zoom} onZoomIn={zoomIn} onZoomOut={zoomOut} />
         <ScrollView
           key={openTipIndex === null ? 'list' : 'card'}
           contentContainerStyle={[styles.tips, { paddingBottom }]}
@@ -49,7 +51,7 @@ export function LeafMagnifierScreen({
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    gap: GAP,
+    gap: 8,
     paddingTop: RADII.bar + GAP,
     paddingHorizontal: GUTTER,
   },

@@ -37,7 +37,7 @@ export function WizardScreen(): ReactElement {
             onAnswer={petsOrKids => answerQuestion({ petsOrKids })}
           />
         )}
-        {choices && !isFinished && (
+        {choices && stepIndex < STEP_COUNT - 1 && (
           <Button
             label={t('wizard.skipToResults')}
             onPress={() => goToStep(STEP_COUNT)}

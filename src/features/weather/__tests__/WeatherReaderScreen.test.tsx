@@ -18,7 +18,8 @@ const HOT_WEATHER = {
 let services: FakeServices;
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openReader(): Promise<void> {
