@@ -1,3 +1,5 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Leaves Sentry's browser-only replay and feedback packages out of the bundle.
+module.exports = withSentryConfig(getDefaultConfig(__dirname));
