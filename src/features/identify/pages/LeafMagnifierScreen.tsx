@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { LEAVES } from '../../../content/leaves';
@@ -23,13 +23,19 @@ export function LeafMagnifierScreen({
   const species = SPECIES_BY_ID[route.params.speciesId];
   const magnifier = useMagnifier(LEAVES[species.id]);
   const { zoom, zoomIn, zoomOut, openTipIndex, openTip, closeTip } = magnifier;
+
+  const tipsRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    tipsRef.current?.scrollTo({ y: 0, animated: false });
+  }, [openTipIndex]);
+
   return (
     <Screen title={t('magnifier.title', { name: species.name[language] })}>
       <View style={styles.content}>
         <LeafViewport species={species} magnifier={magnifier} />
         <ZoomControls zoom={zoom} onZoomIn={zoomIn} onZoomOut={zoomOut} />
         <ScrollView
-          key={openTipIndex === null ? 'list' : 'card'}
+          ref={tipsRef}
           contentContainerStyle={[styles.tips, { paddingBottom }]}
         >
           {openTipIndex === null ? (
