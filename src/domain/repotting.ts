@@ -26,6 +26,21 @@ export function getRepotVerdict(answers: RepotAnswers): RepotVerdict {
   return yesCount === 2 ? 'withinMonth' : 'notYet';
 }
 
+export function countOpenQuestions(answers: RepotAnswers): number {
+  return REPOT_SIGNS.filter(sign => answers[sign] === undefined).length;
+}
+
+/** True while the verdict is `notYet` only because of questions that are still open. */
+export function isRepotVerdictPending(answers: RepotAnswers): boolean {
+  const possibleAnswers = Object.fromEntries(
+    REPOT_SIGNS.map(sign => [sign, answers[sign] ?? true]),
+  );
+  return (
+    getRepotVerdict(answers) === 'notYet' &&
+    getRepotVerdict(possibleAnswers) !== 'notYet'
+  );
+}
+
 /** Counts from the last repotting, or from the acquisition when there is none. */
 export function isInPotOverTwelveMonths(
   { lastRepotOn, acquiredOn }: Pick<GardenPlant, 'lastRepotOn' | 'acquiredOn'>,

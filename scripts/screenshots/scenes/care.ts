@@ -1,71 +1,17 @@
-import type { Page } from '@playwright/test';
 import type { Presets } from '../../../e2e/support/preview';
-import type { Scene, Translate } from '../types';
+import type { Scene } from '../types';
+import {
+  type Action,
+  cacheWeather,
+  fillField,
+  pressButton,
+  pressRadio,
+  scrollToText,
+  tickTasks,
+} from './careActions';
 
 const DEMO: Presets = { scenario: 'demo' };
 const WINTER = '2027-01-12T10:00';
-
-type Action = (page: Page, t: Translate) => Promise<void>;
-
-function pressButton(key: string): Action {
-  return (page, t) =>
-    page
-      .getByRole('button', { name: t(key) })
-      .last()
-      .click();
-}
-
-function pressRadio(key: string, index = 0): Action {
-  return (page, t) =>
-    page
-      .getByRole('radio', { name: t(key), exact: true })
-      .nth(index)
-      .click();
-}
-
-function fillField(key: string, text: string): Action {
-  return (page, t) => page.getByRole('textbox', { name: t(key) }).fill(text);
-}
-
-function scrollToText(key: string): Action {
-  return (page, t) =>
-    page
-      .getByText(t(key), { exact: true })
-      .last()
-      .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
-
-function tickTasks(count: number): Action {
-  return async page => {
-    for (let index = 0; index < count; index++) {
-      await page.getByRole('checkbox').nth(index).click();
-    }
-  };
-}
-
-function cacheWeather(tempC: number): Action {
-  return page =>
-    page.evaluate(async value => {
-      const { controls, services } = window.sprigday;
-      const weather = {
-        tempC: value,
-        humidityPct: 55,
-        uvIndex: 2,
-        rainChancePct: 20,
-      };
-      const cache = {
-        ...weather,
-        lat: 0,
-        lon: 0,
-        fetchedAt: services.clock.now(),
-      };
-      await services.keyValueStore.setItem(
-        'weatherCache',
-        JSON.stringify(cache),
-      );
-      controls.returnToForeground();
-    }, tempC);
-}
 
 const openPicker: Action = page => page.getByTestId('subject-picker').click();
 const chooseSecondPlant: Action = async (page, t) => {

@@ -1,6 +1,7 @@
 import {
   getRepotVerdict,
   isInPotOverTwelveMonths,
+  isRepotVerdictPending,
   REPOT_SIGNS,
   suggestPotDiameter,
 } from '../repotting';
@@ -16,6 +17,22 @@ it.each([
     REPOT_SIGNS.map((sign, index) => [sign, index < yesCount]),
   );
   expect(getRepotVerdict(answers)).toBe(expectedVerdict);
+});
+
+describe('isRepotVerdictPending', () => {
+  it('is true while open questions could overturn notYet', () => {
+    expect(isRepotVerdictPending({ growthStalled: true })).toBe(true);
+  });
+
+  it('is false after three no answers', () => {
+    expect(
+      isRepotVerdictPending({
+        rootsThroughHoles: false,
+        waterRunsThrough: false,
+        growthStalled: false,
+      }),
+    ).toBe(false);
+  });
 });
 
 describe('isInPotOverTwelveMonths', () => {

@@ -46,7 +46,11 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            leading ? styles.afterLeading : null,
+            inputProps.multiline && styles.multiline,
+          ]}
         />
         {suffix && (
           <Text color="secondaryText" style={styles.suffix}>
@@ -70,6 +74,7 @@ const useStyles = createStyles(({ colors, typography }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  afterLeading: { paddingLeft: 0, paddingRight: 6, textAlign: 'right' },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   suffix: { paddingRight: 14 },
 }));

@@ -20,10 +20,10 @@ import { DRAWING_WIDTH } from '../drawing/DrawingCard';
 import { DrawingLabel } from '../drawing/DrawingLabel';
 import { Sun } from '../drawing/Sun';
 
-export const DAY_STRIP_HEIGHT = 176;
+export const DAY_STRIP_HEIGHT = 180;
 
 const HORIZON_Y = 100;
-const TRACK = { x: 20, y: 112, width: 300, height: 14 };
+const TRACK = { x: 27, y: 112, width: 286, height: 14 };
 const LABEL_HOURS = [0, 6, 12, 18, 24];
 const STARS = [
   [14, 52],

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  countOpenQuestions,
   countYesAnswers,
   getRepotVerdict,
+  isRepotVerdictPending,
   REPOT_SIGNS,
   type RepotAnswers,
   type RepotVerdict,
@@ -29,11 +31,7 @@ export function RepotVerdictCard({
   const { t } = useTranslation('care');
   const Stack = useIsLargeText() ? Column : Row;
   const verdict = getRepotVerdict(answers);
-  const openCount = REPOT_SIGNS.filter(
-    sign => answers[sign] === undefined,
-  ).length;
-  // Open questions could still overturn "Not yet", so it waits for the last answer.
-  const isPending = verdict === 'notYet' && openCount > 0;
+  const isPending = isRepotVerdictPending(answers);
   return (
     <Card style={styles.card}>
       <Stack gap={14}>
@@ -55,7 +53,9 @@ export function RepotVerdictCard({
           </Text>
           <Text variant="caption" color="secondaryText">
             {isPending
-              ? t('repot.pending.message', { count: openCount })
+              ? t('repot.pending.message', {
+                  count: countOpenQuestions(answers),
+                })
               : t(`repot.verdicts.${verdict}.message`)}
           </Text>
         </Column>

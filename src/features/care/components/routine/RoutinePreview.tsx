@@ -110,7 +110,12 @@ export function RoutinePreview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'center', minHeight: TOUCH_TARGET, marginTop: -6 },
+  header: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    marginTop: -6,
+    paddingVertical: 6,
+  },
   // About the height of the tasks, so that the tools do not jump when they load.
   fallback: { minHeight: 224 },
 });

@@ -63,17 +63,6 @@ export function PlacementCard({
   const { t } = useTranslation('care');
   return (
     <Card>
-      <Field label={t('sunlight.direction')}>
-        <ChipGroup
-          accessibilityLabel={t('sunlight.direction')}
-          options={WINDOW_DIRECTIONS.map(value => ({
-            value,
-            label: t(`sunlight.directions.${value}`),
-          }))}
-          value={direction}
-          onChange={onChangeDirection}
-        />
-      </Field>
       <TextField
         label={t('sunlight.distance')}
         leading={
@@ -89,6 +78,17 @@ export function PlacementCard({
         onChangeText={setText}
         error={error}
       />
+      <Field label={t('sunlight.direction')}>
+        <ChipGroup
+          accessibilityLabel={t('sunlight.direction')}
+          options={WINDOW_DIRECTIONS.map(value => ({
+            value,
+            label: t(`sunlight.directions.${value}`),
+          }))}
+          value={direction}
+          onChange={onChangeDirection}
+        />
+      </Field>
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { DrawingLabel } from '../drawing/DrawingLabel';
 import { PottedPlant } from '../drawing/PottedPlant';
 import { Sun } from '../drawing/Sun';
 
-export const WINDOW_SCENE_HEIGHT = 172;
+export const WINDOW_SCENE_HEIGHT = 176;
 
 const FLOOR_Y = 120;
 const WALL = { x: 50, width: 8 };

@@ -11,6 +11,9 @@ import { WateringScene } from './WateringScene';
 
 const DRAWING_HEIGHT = 222;
 
+/** Keeps the range, which is already large, on one line. */
+const RANGE_MAX_FONT_SCALE = 1.4;
+
 interface Props {
   range: WaterRange;
   /** True when `range` is general advice instead of species data. */
@@ -41,6 +44,7 @@ export function WaterRangeCard({
     >
       <Text
         variant="display"
+        maxFontSizeMultiplier={RANGE_MAX_FONT_SCALE}
         color="accent"
         isCentered
       >{`${minTemperature}–${formatTemperature(range.waterTempMaxC)}`}</Text>
