@@ -37,7 +37,11 @@ export function PictureCard({
         <View style={aspectRatio ? { aspectRatio } : styles.flexiblePicture}>
           <View style={styles.picture}>{picture}</View>
         </View>
-        <View style={styles.caption}>{children}</View>
+        <View
+          style={[styles.caption, aspectRatio ? styles.flexibleCaption : null]}
+        >
+          {children}
+        </View>
         {badges && <View style={styles.badges}>{badges}</View>}
       </Body>
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -71,5 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: CAPTION_OVERLAP,
     backgroundColor: colors.surface,
   },
+  flexibleCaption: { flexGrow: 1 },
   footer: { gap: GAP, paddingHorizontal: 14, paddingBottom: 14 },
 }));

@@ -36,7 +36,7 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     paddingVertical: 10,
     borderRadius: RADII.control,
     backgroundColor: colors.raised,

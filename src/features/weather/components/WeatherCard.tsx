@@ -102,7 +102,7 @@ export function WeatherCard({
   const ageLabel = useAgeLabel(cache, isRefreshing);
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row gap={4}>
         <Column gap={0} isFlexible>
           <Text variant="label" color="accent">
             {joinDetails(locationName, t(`common:seasons.${season}`))}
@@ -112,7 +112,7 @@ export function WeatherCard({
             {ageLabel}
           </Text>
         </Column>
-        {!isLargeText && <Illustration name="weather" width={112} />}
+        {!isLargeText && <Illustration name="weather" width={96} />}
       </Row>
       <Readings cache={cache} />
       <Column gap={0}>
