@@ -21,7 +21,10 @@ let services: FakeServices;
 
 async function press(label: string): Promise<void> {
   const element = await screen.findByText(label);
-  await act(async () => fireEvent.press(element));
+  // The handler's promise is not returned: it stays pending while an operation runs.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 async function openSettings(existingServices?: FakeServices): Promise<void> {
