@@ -56,3 +56,16 @@ test('the picker finds one plant among 600', async ({ page }) => {
 
   await expect(page.getByTestId('subject-picker')).toContainText('Bean 96');
 });
+
+for (const toolName of ['Water temperature', 'Sunlight', 'Repotting']) {
+  test(`"${toolName}" opens from Plant Detail with that plant`, async ({
+    page,
+  }) => {
+    await openApp(page, { scenario: 'demo' });
+    await page.getByText('Big Moss', { exact: true }).first().click();
+
+    await page.getByRole('button', { name: toolName }).click();
+
+    await expect(page.getByTestId('subject-picker')).toContainText('Big Moss');
+  });
+}

@@ -138,6 +138,7 @@ export const CARE_SCENES: Scene[] = [
     DEMO,
     openSunlight,
     pressRadio('care:sunlight.directions.dim'),
+    scrollToText('care:sunlight.verdicts.tooDark'),
   ),
   createScene(
     'care-sunlight-error',

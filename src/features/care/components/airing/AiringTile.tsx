@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { type AiringWindow, getEndTime } from '../../../../domain/airing';
 import { joinDetails } from '../../../../i18n/formatters';
 import { useIsLargeText } from '../../../../shared/hooks/useLayout';
-import { Icon, IconDisc } from '../../../../shared/ui/Icon';
+import { IconDisc } from '../../../../shared/ui/Icon';
 import { TaskTile } from '../../../../shared/ui/TaskTile';
 import { ToggleIndicator } from '../../../../shared/ui/ToggleRow';
 import { Touchable } from '../../../../shared/ui/Touchable';
@@ -38,7 +38,7 @@ export function AiringTile({ airingWindow, onEdit }: Props): ReactElement {
           />
         )
       }
-      trailing={<Icon name="pencil-outline" size={20} color="secondaryText" />}
+      trailing={null}
       onPress={onEdit}
       accessory={
         <Touchable
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   toggle: {
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingLeft: 8,
+    paddingRight: 14,
   },
 });
