@@ -93,6 +93,18 @@ test('acceptance 6: with pets, toxic species get no safety points and the top 3 
   ]);
 });
 
+test('adds a species to the garden from its page', async ({ page }) => {
+  await page.getByRole('button', { name: 'Spider plant' }).click();
+  await page.getByRole('button', { name: 'Add to my garden' }).click();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Charlotte');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('heading', { name: 'Charlotte' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(
+    page.getByRole('button', { name: /Charlotte.*Spider plant/ }),
+  ).toBeVisible();
+});
+
 test.describe('Leaf Magnifier', () => {
   test.use({ hasTouch: true });
 
