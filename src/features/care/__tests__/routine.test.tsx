@@ -7,7 +7,6 @@ import {
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { logCare } from '../../../data/careLog';
 import { addCustomTask } from '../../../data/routineEditing';
-import { loadRoutine } from '../../../data/routineLoading';
 import { updateSettings } from '../../../data/settings';
 import {
   createDemoServices,
@@ -122,8 +121,10 @@ describe('the Routine screen', () => {
       'accessibilityAction',
       { nativeEvent: { actionName: 'down' } },
     );
-    await waitFor(async () =>
-      expect((await loadRoutine(services))[1]?.source).toBe('airing'),
+    await waitFor(() =>
+      expect(screen.getAllByRole('checkbox')[1]).toHaveTextContent(
+        /Air the room/,
+      ),
     );
   });
 
@@ -131,8 +132,10 @@ describe('the Routine screen', () => {
     await openCareTab(services, ROUTINE_BUTTON);
     await pressControl('button', 'Options for Air the room');
     await pressControl('button', /Move to bottom/);
-    await waitFor(async () =>
-      expect((await loadRoutine(services))[2]?.source).toBe('airing'),
+    await waitFor(() =>
+      expect(screen.getAllByRole('checkbox')[2]).toHaveTextContent(
+        /Air the room/,
+      ),
     );
   });
 });

@@ -65,7 +65,12 @@ export function TreatmentSteps({
             onPress={() => toggleStep(index)}
             style={styles.step}
           >
-            <Text variant="title" color="accent">
+            <Text
+              variant="title"
+              color="accent"
+              isCentered
+              style={styles.number}
+            >
               {index + 1}
             </Text>
             <Text color={isDone ? 'secondaryText' : 'text'} style={styles.text}>
@@ -89,5 +94,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.raised,
   },
+  number: { minWidth: 14 },
   text: { flex: 1 },
 }));
