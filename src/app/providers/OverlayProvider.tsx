@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 import {
   SnackbarContext,
   type SnackbarMessage,
+  SnackbarVisibilityContext,
 } from '../../shared/hooks/useSnackbar';
 import { ModalHost } from '../../shared/ui/ModalHost';
 import { TopSnackbar } from './TopSnackbar';
@@ -16,9 +17,11 @@ export function OverlayProvider({
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
   return (
     <SnackbarContext value={setMessage}>
-      <Portal.Host>
-        <ModalHost>{children}</ModalHost>
-      </Portal.Host>
+      <SnackbarVisibilityContext value={message !== null}>
+        <Portal.Host>
+          <ModalHost>{children}</ModalHost>
+        </Portal.Host>
+      </SnackbarVisibilityContext>
       {message && <TopSnackbar message={message} onChange={setMessage} />}
     </SnackbarContext>
   );

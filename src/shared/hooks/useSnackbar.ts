@@ -12,6 +12,8 @@ export type ShowSnackbar = (message: SnackbarMessage) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
+export const SnackbarVisibilityContext = createContext(false);
+
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext);
 }

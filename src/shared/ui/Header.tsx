@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SnackbarVisibilityContext } from '../hooks/useSnackbar';
 import { useAppNavigation } from '../navigation/routes';
 import {
   BAR_MAX_FONT_SCALE,
@@ -25,6 +26,23 @@ export interface HeaderProps {
   actions?: ReactNode;
   /** Shown under the title, such as a `SegmentedControl`. */
   accessory?: ReactNode;
+}
+
+/** Gives way to the snackbar, which lies over it. */
+function Title({ title, isTabRoot }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const isCovered = useContext(SnackbarVisibilityContext);
+  return (
+    <Text
+      role="heading"
+      variant={isTabRoot ? 'header' : 'title'}
+      numberOfLines={2}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      style={[styles.title, isCovered && styles.hidden]}
+    >
+      {title}
+    </Text>
+  );
 }
 
 export function Header({
@@ -51,15 +69,7 @@ export function Header({
             onPress={onBack ?? navigation.goBack}
           />
         )}
-        <Text
-          role="heading"
-          variant={isTabRoot ? 'header' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <Title title={title} isTabRoot={isTabRoot} />
         {actions}
         {isTabRoot && (
           <IconButton
@@ -87,4 +97,5 @@ const useStyles = createStyles(() => ({
     overflow: 'hidden',
   },
   title: { flex: 1 },
+  hidden: { opacity: 0 },
 }));

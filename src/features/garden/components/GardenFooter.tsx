@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../../domain/calendarDate';
-import { useToday } from '../../../shared/hooks/useAppState';
+import {
+  useScheduleContext,
+  useToday,
+} from '../../../shared/hooks/useAppState';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { FAB_CLEARANCE } from '../../../shared/ui/Fab';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Layout';
 import { Text } from '../../../shared/ui/Text';
+import { WeatherAttribution } from '../../weather';
 import type { GardenItem } from '../hooks/useGardenItems';
 
 function findNextItem(items: readonly GardenItem[]): GardenItem | null {
@@ -44,10 +48,12 @@ export function GardenFooter({
 }: {
   items: readonly GardenItem[];
 }): ReactElement {
+  const { weather } = useScheduleContext();
   const nextItem = findNextItem(items);
   return (
     <View style={styles.footer}>
       {nextItem && <NextWatering {...nextItem} />}
+      {weather && <WeatherAttribution />}
     </View>
   );
 }
@@ -55,8 +61,9 @@ export function GardenFooter({
 const styles = StyleSheet.create({
   footer: {
     justifyContent: 'center',
+    alignItems: 'flex-start',
     minHeight: FAB_CLEARANCE - 4,
     paddingRight: FAB_CLEARANCE,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Fab } from '../../../shared/ui/Fab';
 import { Column } from '../../../shared/ui/Layout';
 import { EmptyState } from '../../../shared/ui/states';
 import { NotificationsDeniedNotice } from '../../reminders';
+import { HemisphereOffer } from '../../settings';
 import { useGardenFilter } from '../hooks/useGardenFilter';
 import { useGardenItems } from '../hooks/useGardenItems';
 import { EmptyGarden } from './EmptyGarden';
@@ -36,7 +37,11 @@ export function PlantsView(): ReactElement {
           <Column gap={4}>
             <Column>
               <NotificationsDeniedNotice />
-              <WateringSummary items={items} />
+              <HemisphereOffer />
+              <WateringSummary
+                items={items}
+                isFiltered={items.length < plants.length}
+              />
             </Column>
             <GardenToolbar filter={filter} plantCount={plants.length} />
           </Column>

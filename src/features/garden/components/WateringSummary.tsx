@@ -16,11 +16,13 @@ import { IconDisc } from '../../../shared/ui/Icon';
 import { ListRow } from '../../../shared/ui/ListRow';
 import type { GardenItem } from '../hooks/useGardenItems';
 
-export function WateringSummary({
-  items,
-}: {
+interface Props {
   items: readonly GardenItem[];
-}): ReactElement {
+  /** True when `items` is only a part of the garden. */
+  isFiltered: boolean;
+}
+
+export function WateringSummary({ items, isFiltered }: Props): ReactElement {
   const { t } = useTranslation(['garden', 'common']);
   const { formatTemperature } = useFormatters();
   const { waterDuePlants } = useCareActions();
@@ -39,7 +41,7 @@ export function WateringSummary({
       <ListRow
         title={
           isDone
-            ? t('summary.done')
+            ? t(isFiltered ? 'summary.doneHere' : 'summary.done')
             : t('summary.due', { count: dueIds.length })
         }
         detail={joinDetails(

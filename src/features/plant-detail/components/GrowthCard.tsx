@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { DiaryEntry, Plant } from '../../../domain/plant';
 import { joinDetails } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
-import { Row } from '../../../shared/ui/Layout';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { type HeightEntry, useGrowthEntries } from '../hooks/useGrowthEntries';
 import { HeightChart } from './HeightChart';
-import { PhotoTile } from './PhotoTile';
+import { PHOTO_ROW_STYLE, PhotoTile } from './PhotoTile';
 
 function HeightSummary({
   entries,
@@ -47,7 +47,7 @@ function PhotoComparison({
   const navigation = useAppNavigation();
   return (
     <>
-      <Row gap={8}>
+      <View style={PHOTO_ROW_STYLE}>
         <PhotoTile
           plant={plant}
           entry={entries[0]!}
@@ -58,7 +58,7 @@ function PhotoComparison({
           entry={entries.at(-1)!}
           label={t('photos.latest')}
         />
-      </Row>
+      </View>
       <Button
         variant="secondary"
         icon="image-multiple-outline"

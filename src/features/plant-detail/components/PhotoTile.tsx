@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DiaryEntry, Plant } from '../../../domain/plant';
 import { joinDetails } from '../../../i18n/formatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
@@ -8,6 +8,14 @@ import { RADII } from '../../../shared/theme';
 import { PlantImage } from '../../../shared/ui/PlantImage';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
+
+const TILE_PADDING = 4;
+
+/** The style of a row of two tiles. */
+export const PHOTO_ROW_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  marginHorizontal: -TILE_PADDING,
+};
 
 interface Props {
   plant: Plant;
@@ -38,6 +46,6 @@ export function PhotoTile({ plant, entry, label }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'flex-start', maxWidth: '50%', gap: 4 },
+  tile: { width: '50%', gap: 4, paddingHorizontal: TILE_PADDING },
   photo: { aspectRatio: 1, borderRadius: RADII.control, overflow: 'hidden' },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { usePlant } from '../../../shared/hooks/useAppState';
 import { useContentStyle } from '../../../shared/hooks/useLayout';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { GAP } from '../../../shared/theme';
 import { MissingPlantScreen } from '../../../shared/ui/MissingPlantScreen';
 import { Screen } from '../../../shared/ui/Screen';
 import { EmptyState, QueryFallback } from '../../../shared/ui/states';
-import { PhotoTile } from '../components/PhotoTile';
+import { PHOTO_ROW_STYLE, PhotoTile } from '../components/PhotoTile';
 import { useGrowthEntries } from '../hooks/useGrowthEntries';
 
 export function PhotoHistoryScreen({
@@ -36,11 +35,9 @@ export function PhotoHistoryScreen({
         }
         initialNumToRender={4}
         windowSize={3}
-        columnWrapperStyle={styles.row}
+        columnWrapperStyle={PHOTO_ROW_STYLE}
         contentContainerStyle={contentStyle}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ row: { gap: GAP } });
