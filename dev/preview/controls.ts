@@ -1,3 +1,4 @@
+import { syncReminders } from '../../src/features/reminders';
 import type {
   PermissionName,
   PermissionStatus,
@@ -35,6 +36,8 @@ export interface PreviewControls {
   setWeather(patch: Partial<FakeWeatherBehaviour>): void;
   /** Emits the AppState `active` event. */
   returnToForeground(): void;
+  /** Plans the reminders now, without the app's debounce. */
+  replanReminders(): Promise<void>;
   /** Replaces the garden. A running app needs a reload afterwards. */
   loadSampleGarden(name: SampleGardenName, seed?: number): Promise<void>;
   /** Removes all stored state; the next load is a fresh install. */
@@ -87,6 +90,7 @@ export async function createPreviewControls(
     setWeather: patch =>
       updateConditions({ weather: { ...getConditions().weather, ...patch } }),
     returnToForeground,
+    replanReminders: () => syncReminders(services),
     async loadSampleGarden(name, seed) {
       const { seedPreview } = await import('./seedPreview');
       await seedPreview(services, name, seed);
