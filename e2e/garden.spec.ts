@@ -67,6 +67,16 @@ test('acceptance 10: denied notifications show the banner and the badge', async 
   await expect(getButton(page, /Fern A.*water today/)).toBeVisible();
 });
 
+test('the badge follows the date while the app stays open', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { scenario: 'demo', now: '2027-04-12T23:50' });
+  await expect(page.getByText('overdue 2 d')).toBeVisible();
+  await page.clock.fastForward('15:00');
+  await expect(page.getByText('overdue 3 d')).toBeVisible();
+});
+
 test('a first plant takes two taps and typing', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Add plant').click();

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { appStateListeners } from './appStateListeners';
@@ -20,6 +21,14 @@ AppState.addEventListener = (type, listener) => {
 
 // Screens read the database before they render, which can exceed the default 1 s under load.
 configure({ asyncUtilTimeout: 10_000 });
+
+// A query's garbage collection timer can outlive the tree, and must not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 beforeEach(() => {
   AppState.currentState = 'active';

@@ -5,7 +5,9 @@ import { pressButton } from './gardenSteps';
 const DEMO = { scenario: 'demo' } as const;
 
 async function openCalendar(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('radio', { name: t('garden:segments.calendar') }).click();
+  await page
+    .getByRole('radio', { name: t('garden:segments.calendar') })
+    .click();
 }
 
 export const CALENDAR_SCENES: Scene[] = [

@@ -72,7 +72,10 @@ export const PLANT_SCENES: Scene[] = [
     query: DEMO,
     async run(page, t, language) {
       await openDemoPlant(page, language, 'withDiary');
-      await page.getByText(t('plant:timeline.diary'), { exact: true }).first().click();
+      await page
+        .getByText(t('plant:timeline.diary'), { exact: true })
+        .first()
+        .click();
       await pressButton(page, t('common:actions.edit'));
     },
   },
@@ -104,7 +107,11 @@ export const PLANT_SCENES: Scene[] = [
     },
   },
   createDetailScene('detail-menu', 'plant:menu.open'),
-  createDetailScene('detail-archive', 'plant:menu.open', 'plant:menu.archiveDetail'),
+  createDetailScene(
+    'detail-archive',
+    'plant:menu.open',
+    'plant:menu.archiveDetail',
+  ),
   createDetailScene('detail-delete', 'plant:menu.open', 'plant:menu.delete'),
   createDetailScene('detail-postpone', 'plant:postpone.open'),
   createDetailScene('detail-log-care', 'plant:event.newTitle'),

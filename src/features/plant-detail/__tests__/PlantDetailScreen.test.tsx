@@ -74,7 +74,9 @@ describe('the timeline', () => {
     await pickDate(/^Date/, '2027-04-02');
     await typeText('Note (optional)', 'Soap spray');
     await pressButton('Save');
-    expect(await screen.findByRole('button', { name: 'Soap spray' })).toHaveTextContent(/Treated2 Apr/);
+    expect(
+      await screen.findByRole('button', { name: 'Soap spray' }),
+    ).toHaveTextContent(/Treated2 Apr/);
   });
 
   it('refuses a second watering for a day and keeps the note', async () => {
