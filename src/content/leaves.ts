@@ -48,8 +48,8 @@ export const LEAVES: Record<SpeciesId, LeafPicture> = {
     image: goldenPothos,
     ...IMAGE_SIZE,
     hotspots: [
-      { x: 0.32, y: 0.482 },
-      { x: 0.636, y: 0.588 },
+      { x: 0.262, y: 0.587 },
+      { x: 0.572, y: 0.526 },
       { x: 0.693, y: 0.267 },
       { x: 0.566, y: 0.873 },
     ],
@@ -108,7 +108,7 @@ export const LEAVES: Record<SpeciesId, LeafPicture> = {
     image: calatheaOrbifolia,
     ...IMAGE_SIZE,
     hotspots: [
-      { x: 0.28, y: 0.42 },
+      { x: 0.295, y: 0.384 },
       { x: 0.816, y: 0.224 },
       { x: 0.694, y: 0.707 },
       { x: 0.466, y: 0.839 },

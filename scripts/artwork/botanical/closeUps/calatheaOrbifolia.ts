@@ -42,7 +42,7 @@ export function createCalatheaCloseUp(): CloseUp {
       stalk,
     ],
     features: [
-      blade.getPosition(-0.5, 0.62),
+      blade.getPosition(-0.5, 0.655),
       blade.getPosition(0.97, 0.72),
       blade.getPosition(0.5, 0.34),
       stalkPath.getPointAt(0.72),

@@ -83,8 +83,8 @@ export function createPothosCloseUp(): CloseUp {
       ...createVineSection(),
     ],
     features: [
-      blade.getPosition(-0.5, 0.55),
-      blade.getPosition(0.4, 0.45),
+      blade.getPosition(-0.66, 0.43),
+      blade.getPosition(0.25, 0.54),
       blade.getPosition(0.97, 0.68),
       NODE,
     ],

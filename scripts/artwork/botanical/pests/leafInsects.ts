@@ -49,7 +49,7 @@ const applySilvering: Surface = (point, material) => {
   const scar = smoothstep(
     0.1,
     0.45,
-    fractalNoise(x * 6, y * 5, 5) +
+    fractalNoise(x * 5, y * 10, 5) +
       0.2 * noise2D(x * 70, y * 110) +
       0.2 * gaussian(x, 0.12),
   );
@@ -61,7 +61,7 @@ const applySilvering: Surface = (point, material) => {
   mixColor(
     material,
     FRASS_COLOR,
-    smoothstep(0.1, 0.6, scar) * getSpeckMask(point, 52, 0.4, 0.27),
+    smoothstep(0.1, 0.6, scar) * getSpeckMask(point, 36, 0.5, 0.27),
   );
 };
 
@@ -180,7 +180,7 @@ export function createThripsScene(): Scene {
   });
   const insects = scatterPlacements(
     6,
-    () => placeOnBlade(leaf, 0.14, 0.085, random),
+    () => placeOnBlade(leaf, 0.14, 0.11, random),
     1.4,
   );
   return createMacroScene([

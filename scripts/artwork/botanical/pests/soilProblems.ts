@@ -114,9 +114,9 @@ function createRoot(index: number, random: Random): Mesh[] {
   for (let step = 0; step < 7; step++) {
     direction
       .add(random.jitterVector(0.62))
-      .add(vec3(0, -0.22, -0.06))
+      .add(vec3(0, -0.4, -0.06))
       .normalize();
-    position = offsetPoint(position, direction, random.between(0.09, 0.14));
+    position = offsetPoint(position, direction, random.between(0.09, 0.135));
     points.push(position);
   }
   const surface = isHealthy ? HEALTHY_ROOT_SURFACE : ROTTEN_ROOT_SURFACE;

@@ -1,36 +1,28 @@
-import { createRosette, type RosetteOptions } from '../geometry/rosette';
+import { createRosette } from '../geometry/rosette';
 import { vec3 } from '../math/vector';
-import { createClaySurface } from '../studio/pot';
+import { createGlazeSurface } from '../studio/pot';
 import type { Portrait } from './portraitScene';
 
-const ROSETTES: RosetteOptions[] = [
-  {
-    center: vec3(0, 0.6, 0),
-    axis: vec3(-0.04, 1, 0.3),
-    radius: 0.66,
-    leafCount: 64,
-  },
-  {
-    center: vec3(0.62, 0.04, 0.66),
-    axis: vec3(0.1, 1, 0.2),
-    radius: 0.19,
-    leafCount: 26,
-  },
-];
+const ROSETTE = {
+  center: vec3(0, 0.6, -0.02),
+  axis: vec3(-0.04, 1, 0.36),
+  radius: 0.64,
+  leafCount: 60,
+};
 
 export const ECHEVERIA_PORTRAIT: Portrait = {
-  wallColor: '#e0c2b8',
+  wallColor: '#d9b9b4',
   pot: {
-    shape: 'round',
-    radius: 0.58,
-    height: 0.46,
-    surface: createClaySurface('#8b7f78'),
+    shape: 'cylinder',
+    radius: 0.6,
+    height: 0.42,
+    fluteCount: 44,
+    surface: createGlazeSurface('#e9e1d3'),
   },
   soil: 'gravel',
-  cameraElevation: 0.6,
+  cameraElevation: 0.58,
+  frame: { top: 0.18, bottom: 0.9 },
   seed: 1,
   createPlant: ({ random }) =>
-    ROSETTES.flatMap(rosette => createRosette(rosette, random)).flatMap(
-      leaf => leaf.meshes,
-    ),
+    createRosette(ROSETTE, random).flatMap(leaf => leaf.meshes),
 };

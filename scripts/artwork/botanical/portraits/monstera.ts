@@ -5,14 +5,13 @@ import { createStalkSurface } from '../surfaces/plain';
 import type { Portrait } from './portraitScene';
 
 const SLOTS: LeafSlot[] = [
-  [0.16, 1.2, 0.34, 150, 0.6],
-  [-0.42, 1.04, 0.3, 222, 0.54],
-  [-0.3, 1.56, 0.02, 262, 0.6],
-  [0.46, 1.54, -0.04, 108, 0.56, 0.1],
-  [0.64, 0.98, 0, 132, 0.44],
-  [0.06, 1.72, -0.3, 40, 0.46, 0.4],
-  [-0.6, 1.25, -0.3, 255, 0.44],
-  [-0.08, 1.15, -0.35, 200, 0.44],
+  [0.2, 1.16, 0.34, 152, 0.62],
+  [-0.46, 1.02, 0.3, 222, 0.56],
+  [-0.34, 1.56, 0, 258, 0.6],
+  [0.52, 1.52, -0.06, 112, 0.56, 0.1],
+  [0.72, 0.96, 0, 138, 0.44],
+  [0.04, 1.58, -0.36, 20, 0.46, 0.4],
+  [-0.05, 1.12, -0.35, 205, 0.44],
 ];
 
 export const MONSTERA_PORTRAIT: Portrait = {
@@ -20,10 +19,10 @@ export const MONSTERA_PORTRAIT: Portrait = {
   pot: {
     shape: 'rimmed',
     radius: 0.32,
-    height: 0.52,
+    height: 0.5,
     surface: createClaySurface('#b5684a'),
   },
-  frame: { top: 0.12, bottom: 0.9 },
+  frame: { top: 0.15, bottom: 0.91 },
   seed: 3,
   createPlant: context =>
     createClump({

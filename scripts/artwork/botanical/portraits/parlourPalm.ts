@@ -8,7 +8,7 @@ import { createGlazeSurface } from '../studio/pot';
 import { createStalkSurface } from '../surfaces/plain';
 import type { Portrait } from './portraitScene';
 
-const FROND_COUNT = 19;
+const FROND_COUNT = 22;
 const CANE_SURFACE = createStalkSurface('#8a8448', '#4f8233');
 
 export const PALM_PORTRAIT: Portrait = {
@@ -47,7 +47,7 @@ export const PALM_PORTRAIT: Portrait = {
           archExponent: 1.9,
           sway: random.jitter(0.25),
           twist: -outward.x * 1.1 + random.jitter(0.3),
-          tint: createLeafTint(random, 0.25 * (1 - age) * random.next() - 0.12),
+          tint: createLeafTint(random, 0.3 * (1 - age) * random.next() - 0.26),
         };
         const caneRadii = [
           0.014,
