@@ -6,7 +6,7 @@ import {
   APPLICATION_ID,
   findCaptures,
   listFiles,
-  listTextFonts,
+  listFonts,
   readJson,
   readText,
 } from './project';
@@ -89,7 +89,7 @@ function checkBackupRules(): void {
 }
 
 function checkFonts(): void {
-  for (const font of listTextFonts()) {
+  for (const font of listFonts()) {
     const copy = `${MAIN_DIRECTORY}/assets/fonts/${path.basename(font)}`;
     assert.ok(
       readFileSync(font).equals(readFileSync(copy)),

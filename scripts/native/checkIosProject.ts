@@ -5,9 +5,8 @@ import path from 'node:path';
 import {
   APPLICATION_ID,
   findCaptures,
-  ICON_FONT_PATH,
   listFiles,
-  listTextFonts,
+  listFonts,
   readJson,
   readText,
 } from './project';
@@ -43,16 +42,12 @@ function checkLocalizations(info: InfoPlist): void {
 }
 
 function checkBundledResources(info: InfoPlist, project: string): void {
-  const textFonts = listTextFonts().map(font => path.basename(font));
-  // The icon font's pod copies it into the app.
-  assert.deepEqual(
-    [...info.UIAppFonts].sort(),
-    [path.basename(ICON_FONT_PATH), ...textFonts].sort(),
-  );
+  const fonts = listFonts().map(font => path.basename(font));
+  assert.deepEqual([...info.UIAppFonts].sort(), fonts.sort());
 
   const copiedNames = findCaptures(project, /\/\* (\S+) in Resources \*\/,/g);
   for (const name of [
-    ...textFonts,
+    ...fonts,
     `${info.UILaunchStoryboardName}.storyboard`,
     'InfoPlist.strings',
     'PrivacyInfo.xcprivacy',

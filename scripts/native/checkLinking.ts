@@ -9,7 +9,10 @@ import {
 } from './project';
 
 /** See react-native.config.js. */
-const UNLINKED_PACKAGES = ['@sentry/react-native'];
+const UNLINKED_PACKAGES = [
+  '@react-native-vector-icons/material-design-icons',
+  '@sentry/react-native',
+];
 const RESIZER_PODSPEC_PATH =
   'node_modules/@bam.tech/react-native-image-resizer/react-native-image-resizer.podspec';
 
@@ -38,6 +41,10 @@ export async function checkAutolinking(): Promise<void> {
     const platforms = config.dependencies[name]?.platforms;
     assert.ok(platforms?.android, `${name} is not autolinked on Android`);
     assert.ok(platforms.ios, `${name} is not autolinked on iOS`);
+  }
+  for (const name of UNLINKED_PACKAGES) {
+    const platforms = config.dependencies[name]?.platforms;
+    assert.ok(!platforms?.android && !platforms?.ios, `${name} is autolinked`);
   }
   assert.ok(
     !readText(RESIZER_PODSPEC_PATH).includes('RCT-Folly'),

@@ -7,9 +7,7 @@ import { promisify } from 'node:util';
 
 export const OUTPUT_DIRECTORY = '.cache/native';
 export const APPLICATION_ID = 'app.sprigday';
-export const TEXT_FONT_DIRECTORY = 'assets/fonts';
-export const ICON_FONT_PATH =
-  'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+const FONT_DIRECTORY = 'assets/fonts';
 
 export function readText(filePath: string): string {
   return readFileSync(filePath, 'utf8');
@@ -26,8 +24,8 @@ export function listFiles(directory: string): string[] {
     .map(entry => path.join(entry.parentPath, entry.name));
 }
 
-export function listTextFonts(): string[] {
-  return listFiles(TEXT_FONT_DIRECTORY).filter(file => file.endsWith('.ttf'));
+export function listFonts(): string[] {
+  return listFiles(FONT_DIRECTORY).filter(file => file.endsWith('.ttf'));
 }
 
 /** Returns the first capture group of each match of the global `pattern`. */

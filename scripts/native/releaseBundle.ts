@@ -2,9 +2,8 @@ import assert from 'node:assert/strict';
 import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import {
-  ICON_FONT_PATH,
   listFiles,
-  listTextFonts,
+  listFonts,
   OUTPUT_DIRECTORY,
   readJson,
   runCommand,
@@ -96,7 +95,7 @@ export function checkBundleSize({
   assetPaths,
 }: ReleaseBundle): void {
   const bytecodeBytes = statSync(bytecodePath).size;
-  const totalBytes = [...assetPaths, ...listTextFonts(), ICON_FONT_PATH].reduce(
+  const totalBytes = [...assetPaths, ...listFonts()].reduce(
     (sum, file) => sum + statSync(file).size,
     bytecodeBytes,
   );

@@ -1,9 +1,16 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { createIconSet } from '@react-native-vector-icons/common';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { applyOpacity, type ColorName, createStyles, useTheme } from '../theme';
+import glyphMap from './iconGlyphs.json';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+/** To add a name, list it in scripts/icons/iconNames.ts and run `npm run icons`. */
+export type IconName = keyof typeof glyphMap;
+
+const MaterialDesignIcons = createIconSet(glyphMap, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface Props {
   name: IconName;
