@@ -10,7 +10,7 @@ import { SCENES } from './scenes';
 import type { Capture, Scene, Variant } from './types';
 import { formatVariant, listVariants } from './variants';
 
-const WORKER_COUNT = 2;
+const WORKER_COUNT = 3;
 
 /** `filter` is a comma-separated list of substrings of scene names. */
 function selectScenes(filter = ''): Scene[] {
@@ -79,7 +79,11 @@ async function main(): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });
 
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  // Without a GPU, software compositing is faster than the emulated one.
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-gpu', '--disable-gpu-rasterization'],
+  });
   const server = options.url
     ? { url: options.url, close: async () => {} }
     : await startPreviewServer();
