@@ -1,4 +1,8 @@
-import type { CareState, ScheduleContext } from './schedule';
+import {
+  type CareState,
+  countDaysUntilDue,
+  type ScheduleContext,
+} from './schedule';
 
 type CareFunction<Result> = (
   care: CareState,
@@ -22,3 +26,9 @@ export function memoizeByCare<Result>(
     return entry.result;
   };
 }
+
+/** `countDaysUntilDue` by care type, cached for the lists that evaluate every plant. */
+export const getDaysUntilDue = memoizeByCare((care, context) => ({
+  water: countDaysUntilDue('water', care, context),
+  fertilise: countDaysUntilDue('fertilise', care, context),
+}));

@@ -1,10 +1,11 @@
 import type { AiringWindow } from './airing';
 import type { CalendarDate } from './calendarDate';
+import { getDaysUntilDue } from './memoizeByCare';
 import type { GardenPlant } from './plant';
 import {
   type CareState,
   countDaysUntilDue,
-  isCareDue,
+  isLoggedOn,
   SCHEDULED_CARE_TYPES,
   type ScheduleContext,
   type ScheduledCareType,
@@ -49,16 +50,6 @@ export interface CareCandidate {
 
 export type CareHistory = Pick<CareState, 'lastWateredOn' | 'lastFertilisedOn'>;
 
-function isCareLogged(
-  type: ScheduledCareType,
-  care: CareState,
-  date: CalendarDate,
-): boolean {
-  return (
-    (type === 'water' ? care.lastWateredOn : care.lastFertilisedOn) === date
-  );
-}
-
 /** Lists waterings, then fertilisings, each in the order of `plants`. Skips archived plants. */
 export function listCareCandidates(
   plants: readonly GardenPlant[],
@@ -69,8 +60,8 @@ export function listCareCandidates(
       .filter(({ archivedAt }) => archivedAt === null)
       .filter(
         ({ care }) =>
-          isCareLogged(type, care, context.date) ||
-          isCareDue(type, care, context),
+          isLoggedOn(type, care, context.date) ||
+          getDaysUntilDue(care, context)[type] <= 0,
       )
       .map(plant => ({ type, plant })),
   );
@@ -87,6 +78,7 @@ export function selectDueCare(
 ): CareCandidate[] {
   const dueCare = candidates.flatMap(({ type, plant }) => {
     const history = earlierHistories.get(plant.id);
+    // The plant was deleted after the candidates were listed.
     if (history === undefined) {
       return [];
     }
@@ -109,8 +101,8 @@ function buildCareItem(
   plant: GardenPlant,
   context: ScheduleContext,
 ): RoutineItem | null {
-  const isDone = isCareLogged(source, plant.care, context.date);
-  const daysUntilDue = countDaysUntilDue(source, plant.care, context);
+  const isDone = isLoggedOn(source, plant.care, context.date);
+  const daysUntilDue = getDaysUntilDue(plant.care, context)[source];
   const isDue = plant.archivedAt === null && daysUntilDue <= 0;
   return isDone || isDue ? { id, source, isDone, plant, daysUntilDue } : null;
 }

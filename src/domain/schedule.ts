@@ -131,6 +131,17 @@ export function isCareDue(
   return getDueDate(type, care, context) <= context.date;
 }
 
+/** True when the latest care of `type` was on `date`. */
+export function isLoggedOn(
+  type: ScheduledCareType,
+  care: CareState,
+  date: CalendarDate,
+): boolean {
+  return (
+    (type === 'water' ? care.lastWateredOn : care.lastFertilisedOn) === date
+  );
+}
+
 /** True while a postponement, rather than the interval, sets a future watering date. */
 export function isWateringPostponed(
   care: CareState,

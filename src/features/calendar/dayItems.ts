@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { PlannedCare } from '../../domain/careCalendar';
 import type { CareEvent, GardenPlant } from '../../domain/plant';
-import type { ScheduledCareType } from '../../domain/schedule';
+import { isLoggedOn, type ScheduledCareType } from '../../domain/schedule';
 
 export type DayItem = { id: string; plant: GardenPlant } & (
   | { status: 'logged'; event: CareEvent }
@@ -26,10 +26,7 @@ export function listDayItems({
   plannedCare,
   events,
 }: DayInput): DayItem[] {
-  function listScheduledItems(
-    type: ScheduledCareType,
-    lastDateField: 'lastWateredOn' | 'lastFertilisedOn',
-  ): DayItem[] {
+  function listScheduledItems(type: ScheduledCareType): DayItem[] {
     const statuses = new Map<GardenPlant, 'due' | 'projected'>();
     for (const group of plannedCare.filter(each => each.type === type)) {
       for (const plant of group.plants) {
@@ -38,7 +35,7 @@ export function listDayItems({
     }
     const items: DayItem[] = [];
     for (const plant of plants) {
-      const isDone = date === today && plant.care[lastDateField] === today;
+      const isDone = date === today && isLoggedOn(type, plant.care, today);
       const status = isDone ? 'done' : statuses.get(plant);
       if (status) {
         items.push({ id: `${type} ${plant.id}`, plant, type, status });
@@ -57,8 +54,8 @@ export function listDayItems({
     });
 
   return [
-    ...listScheduledItems('water', 'lastWateredOn'),
-    ...listScheduledItems('fertilise', 'lastFertilisedOn'),
+    ...listScheduledItems('water'),
+    ...listScheduledItems('fertilise'),
     ...loggedItems,
   ];
 }

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { memoizeByCare } from '../../../domain/memoizeByCare';
+import { getDaysUntilDue } from '../../../domain/memoizeByCare';
 import type { GardenPlant } from '../../../domain/plant';
-import { countDaysUntilDue } from '../../../domain/schedule';
 import {
   useScheduleContext,
   useSetting,
@@ -12,10 +11,6 @@ export interface GardenItem {
   plant: GardenPlant;
   daysUntilWatering: number;
 }
-
-const countDaysUntilWatering = memoizeByCare((care, context) =>
-  countDaysUntilDue('water', care, context),
-);
 
 function useFocusCount(): number {
   const navigation = useAppNavigation();
@@ -43,10 +38,10 @@ export function useGardenItems(plants: readonly GardenPlant[]): GardenItem[] {
 
   return useMemo(() => {
     const items = plants.map(plant => {
-      const daysUntilWatering = countDaysUntilWatering(
+      const daysUntilWatering = getDaysUntilDue(
         plant.care,
         ranking.context,
-      );
+      ).water;
       const rank = ranking.daysById.get(plant.id) ?? daysUntilWatering;
       ranking.daysById.set(plant.id, rank);
       return { plant, daysUntilWatering, rank };
