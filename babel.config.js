@@ -1,5 +1,11 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without the version, Babel copies every helper newer than 7.0 into each file that uses it.
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
