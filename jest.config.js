@@ -13,7 +13,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/dev/testing/resolveModule.js',
   testMatch: ['**/__tests__/**/*.test.{js,ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
