@@ -125,6 +125,11 @@ function checkPrivacyManifest(): void {
   );
 }
 
+/** The measured bytecode excludes debug information, which Xcode strips only with this variable. */
+function checkSourceMapSetting(): void {
+  assert.match(readText('ios/.xcode.env'), /^export SOURCEMAP_FILE=/m);
+}
+
 export function checkIosProject(): void {
   const info: InfoPlist = plist.parse(readText(`${APP_DIRECTORY}/Info.plist`));
   const project = readText(PROJECT_PATH);
@@ -134,4 +139,5 @@ export function checkIosProject(): void {
   checkAssetCatalog();
   checkBuildSettings(project);
   checkPrivacyManifest();
+  checkSourceMapSetting();
 }
