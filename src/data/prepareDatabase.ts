@@ -5,12 +5,14 @@ export class DatabaseTooNewError extends Error {
   override name = 'DatabaseTooNewError';
 }
 
-/** Enables foreign keys and applies each pending migration in its own transaction. Safe to call again. */
+/** Configures the connection and applies each pending migration in its own transaction. Safe to call again. */
 export async function prepareDatabase(
   database: Database,
   migrations = MIGRATIONS,
 ): Promise<void> {
   await database.execute('PRAGMA foreign_keys = ON');
+  // Android 12 and earlier give SQLite no directory for the journal of a large statement.
+  await database.execute('PRAGMA temp_store = MEMORY');
   let isCurrent = false;
   while (!isCurrent) {
     // The version is read in the transaction: the UI and a background task can start together.

@@ -47,6 +47,12 @@ it('refuses a newer database and leaves it unchanged', async () => {
   expect(await readVersion()).toBe(99);
 });
 
+it('keeps temporary storage in memory', async () => {
+  expect(await database.query('PRAGMA temp_store')).toEqual([
+    { temp_store: 2 },
+  ]);
+});
+
 it('enforces the pot diameter in the schema', async () => {
   await expect(
     database.execute('UPDATE plants SET pot_diameter_cm = 81'),
