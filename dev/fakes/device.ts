@@ -12,6 +12,7 @@ export function createFakeDevice(onLaunchScreenHide?: () => void): FakeDevice {
     hapticTickCount: 0,
     isLaunchScreenVisible: true,
     getLocale: () => currentLocale,
+    setColorScheme() {},
     triggerHapticTick() {
       device.hapticTickCount += 1;
     },

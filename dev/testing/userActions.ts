@@ -1,21 +1,31 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
-export async function pressButton(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+export async function pressControl(
+  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: Name,
+): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
-export async function chooseOption(name: Name): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function chooseOption(name: Name): Promise<void> {
+  return pressControl('radio', name);
 }
 
 export async function typeText(label: Name, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Opens the date field whose label matches, and picks `date`. */
 export async function pickDate(label: RegExp, date: string): Promise<void> {
   await pressButton(label);
-  fireEvent.changeText(await screen.findByTestId('date-picker'), date);
+  await fireEventAsync.changeText(
+    await screen.findByTestId('date-picker'),
+    date,
+  );
 }

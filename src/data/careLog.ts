@@ -122,7 +122,7 @@ export async function removeCareOnDate(
 }
 
 /** True when saving this care, as a new event or as an edit of `editedEvent`, would repeat once-a-day care. */
-export async function isCareLogged(
+export async function isDuplicateCare(
   { database }: Services,
   plantId: string,
   { type, date }: Required<CareInput>,

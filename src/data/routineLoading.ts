@@ -1,26 +1,21 @@
 import { v4 as createUuid } from 'uuid';
 import { addDays, type CalendarDate } from '../domain/calendarDate';
 import {
-  buildRoutineItems,
   type CareCandidate,
-  listCareCandidates,
-  type RoutineItem,
   type RoutineTask,
   selectDueCare,
   type StoredRoutine,
 } from '../domain/routine';
 import type { ScheduleContext } from '../domain/schedule';
-import type { Services } from '../services';
 import type { Database, SqlExecutor } from '../services/database';
 import { listAiringWindows } from './repositories/airingWindows';
-import { findPlants, listPlants } from './repositories/plants';
+import { findPlants } from './repositories/plants';
 import {
   deleteGeneratedTasksBefore,
   listRoutineTasks,
   ROUTINE_TASKS_TABLE,
 } from './repositories/routineTasks';
 import { insertRows } from './repositories/table';
-import { loadScheduleContext } from './scheduleContext';
 
 type TaskDraft = Pick<RoutineTask, 'source'> &
   Partial<Pick<RoutineTask, 'title' | 'plantId' | 'airingWindowId'>>;
@@ -108,17 +103,4 @@ export function syncRoutineTasks(
       airingWindows,
     };
   });
-}
-
-/** Today's routine, for code outside React. Screens use `useRoutine`, which has the plants in memory. */
-export async function loadRoutine(services: Services): Promise<RoutineItem[]> {
-  const context = await loadScheduleContext(services);
-  const plants = await listPlants(services.database, context.date);
-  const candidates = listCareCandidates(plants, context);
-  const routine = await syncRoutineTasks(
-    services.database,
-    candidates,
-    context,
-  );
-  return buildRoutineItems(routine, plants, context);
 }

@@ -7,6 +7,8 @@ export interface DeviceLocale {
 
 export interface Device {
   getLocale(): DeviceLocale;
+  /** Applies the theme to system dialogs and pickers. */
+  setColorScheme(colorScheme: 'dark' | 'light' | 'system'): void;
   triggerHapticTick(): void;
   hideLaunchScreen(): Promise<void>;
 }

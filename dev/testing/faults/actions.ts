@@ -14,7 +14,7 @@ import {
 } from '../../../src/data/plantEditing';
 import { logRepot } from '../../../src/data/repotLog';
 import { listLatestEvents } from '../../../src/data/repositories/careEvents';
-import { loadRoutine } from '../../../src/data/routineLoading';
+import { loadRoutine } from '../routine';
 import { addDays, toCalendarDate } from '../../../src/domain/calendarDate';
 import {
   CARE_TYPES,

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { emitAppState } from '../../../dev/testing/emitAppState';
-import { createTestPlant } from '../../../dev/testing/plants';
+import { createTestPlant, pickTestPhoto } from '../../../dev/testing/plants';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/userActions';
+import { updateSettings } from '../../data/settings';
 import * as plantImageModule from '../../shared/ui/PlantImage';
 
 let services;
@@ -33,6 +34,12 @@ describe('start-up', () => {
     await renderApp(services);
     await pressButton('Try again');
     expect(await screen.findByText('Fern A')).toBeOnTheScreen();
+  });
+
+  it('removes the originals of earlier picks', async () => {
+    await pickTestPhoto(services);
+    await renderApp(services);
+    expect(services.fileSystem.listFiles()).toEqual([]);
   });
 
   it('opens Care from an airing notification', async () => {
@@ -81,10 +88,17 @@ describe('reminders', () => {
 
   it('are replanned in the foreground', async () => {
     await services.notifications.cancelScheduled(['watering-2027-04-13']);
-    await act(async () => emitAppState('active'));
+    await emitAppState('active');
     await waitFor(() =>
       expect(getFirstTriggerId()).toBe('watering-2027-04-13'),
     );
+  });
+
+  it('are replanned without a timer after a write in the background', async () => {
+    const configure = jest.spyOn(services.notifications, 'configure');
+    await emitAppState('background');
+    await act(() => updateSettings(services, { notify: false }));
+    expect(configure).toHaveBeenCalled();
   });
 
   it('open the Garden on a press', async () => {

@@ -3,7 +3,7 @@ import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createTestPlant } from '../../../dev/testing/plants';
 import { archivePlant, postponeWatering } from '../../data/plantEditing';
 import { listPlants } from '../../data/repositories/plants';
-import { loadRoutine } from '../../data/routineLoading';
+import { loadRoutine } from '../../../dev/testing/routine';
 import { loadScheduleContext } from '../../data/scheduleContext';
 import { updateSettings } from '../../data/settings';
 import { storedWeatherCache } from '../../data/weatherCache';

@@ -7,6 +7,7 @@ import {
 import { StatusBar, useColorScheme } from 'react-native';
 import { i18n } from '../../i18n';
 import { useLanguage, useSetting } from '../../shared/hooks/useAppState';
+import { useServices } from '../../shared/hooks/useServices';
 import { createTheme, ThemeContext } from '../../shared/theme';
 
 /** Applies the theme and language settings. */
@@ -15,6 +16,7 @@ export function AppearanceProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
+  const { device } = useServices();
   const language = useLanguage();
   const themeSetting = useSetting('theme');
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
@@ -24,6 +26,9 @@ export function AppearanceProvider({
     [colorScheme, language],
   );
 
+  useLayoutEffect(() => {
+    device.setColorScheme(themeSetting);
+  }, [device, themeSetting]);
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);

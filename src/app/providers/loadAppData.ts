@@ -22,6 +22,10 @@ export async function loadAppData(services: Services): Promise<Startup> {
     const store = await createAppStore(services);
     removeUnreferencedPhotos(services);
     removeStaleWorkDirectories(services);
+    // A picked original can hold GPS data, and no form is open yet.
+    services.photoPicker
+      .removeTemporaryFiles()
+      .catch(error => services.crashReporter.captureError(error));
     return { store };
   } catch (error) {
     services.crashReporter.captureError(error);

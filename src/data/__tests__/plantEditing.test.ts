@@ -13,7 +13,7 @@ import {
   removeUnreferencedPhotos,
 } from '../photoStorage';
 import { deletePlant, updatePlant } from '../plantEditing';
-import { loadRoutine } from '../routineLoading';
+import { loadRoutine } from '../../../dev/testing/routine';
 
 let services;
 

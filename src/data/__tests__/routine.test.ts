@@ -15,7 +15,7 @@ import {
   saveTaskOrder,
   updateTask,
 } from '../routineEditing';
-import { loadRoutine } from '../routineLoading';
+import { loadRoutine } from '../../../dev/testing/routine';
 
 const TODAY = '2027-04-12';
 

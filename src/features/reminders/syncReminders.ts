@@ -68,20 +68,22 @@ async function applyPlan(
 
   // A day has one watering notification, even if the reminder time moves after it.
   const hasFiredToday = isElapsed(previousTimes[todayId]);
-  const upcoming = plan.filter(
+  const upcomingTriggers = plan.filter(
     ({ id, fireAt }) =>
       !isElapsed(fireAt) && !(id === todayId && hasFiredToday),
   );
   // An inexact alarm can be late, so an elapsed trigger that is still planned stays pending.
-  const late = plan.filter(({ id }) => isElapsed(previousTimes[id]));
+  const elapsedTriggers = plan.filter(({ id }) => isElapsed(previousTimes[id]));
 
   // On Android, cancelling an id races with creating it again, so kept ids are only replaced.
-  const keptIds = new Set([...upcoming, ...late].map(({ id }) => id));
+  const keptIds = new Set(
+    [...upcomingTriggers, ...elapsedTriggers].map(({ id }) => id),
+  );
   const scheduledIds = await notifications.getScheduledIds();
   await notifications.cancelScheduled(
     scheduledIds.filter(id => !keptIds.has(id)),
   );
-  for (const notification of upcoming) {
+  for (const notification of upcomingTriggers) {
     await notifications.schedule(notification);
   }
 
@@ -91,7 +93,9 @@ async function applyPlan(
         ([id]) => keptIds.has(id) || (id === todayId && hasFiredToday),
       ),
     ),
-    ...Object.fromEntries(upcoming.map(({ id, fireAt }) => [id, fireAt])),
+    ...Object.fromEntries(
+      upcomingTriggers.map(({ id, fireAt }) => [id, fireAt]),
+    ),
   });
 }
 

@@ -1,7 +1,7 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DatePickerProps } from '../datePicker';
 
@@ -46,6 +46,12 @@ function AndroidDatePicker(props: DatePickerProps) {
 }
 
 function IosDatePicker(props: DatePickerProps) {
+  // The spinner reports only movement, so an empty field could never take the value that it opens on.
+  const reportInitialValue = useEffectEvent(() => props.onChange(props.value));
+  useEffect(() => {
+    reportInitialValue();
+  }, []);
+
   return (
     <DateTimePicker
       // Only the spinner follows `locale` reliably.

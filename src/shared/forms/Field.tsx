@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStyles, RADII, TOUCH_TARGET } from '../theme';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -19,6 +20,11 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(`${label}, ${error}`);
+    }
+  }, [error, label]);
   return (
     <Column gap={6}>
       <Text variant="captionBold" color="secondaryText">
@@ -26,7 +32,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Row role="alert" aria-live="polite" gap={6} style={styles.error}>
+        <Row role="alert" gap={6} style={styles.error}>
           <Icon name="alert-circle" size={18} color="danger" />
           <Text variant="caption" color="danger" style={styles.flexible}>
             {error}

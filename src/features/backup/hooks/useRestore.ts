@@ -11,7 +11,6 @@ import {
   RestoreRefusedError,
 } from '../../../data/backup/restoreProblem';
 import { getDefaultSettings } from '../../../data/settings';
-import { useRequestPermission } from '../../../shared/hooks/usePermission';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useSnackbar } from '../../../shared/hooks/useSnackbar';
 import { useProgress } from './useProgress';
@@ -35,7 +34,6 @@ export function useRestore(): RestoreFlow {
   const { t } = useTranslation('backup');
   const services = useServices();
   const showSnackbar = useSnackbar();
-  const requestPermission = useRequestPermission();
   const returnToGarden = useReturnToGarden();
   const [progress, trackProgress] = useProgress<RestoreTask>();
   const [prompt, setPrompt] = useState<RestorePrompt | null>(null);
@@ -60,18 +58,12 @@ export function useRestore(): RestoreFlow {
   }
 
   function finishRestore({ data }: PreparedRestore): void {
-    const { language, notify } = {
+    const { language } = {
       ...getDefaultSettings(services),
       ...data.settings,
     };
     returnToGarden();
     showSnackbar({ text: t('restore.done', { lng: language }) });
-    // The permission is otherwise requested with the first plant, which a new phone never saves.
-    if (notify && data.plants.length > 0) {
-      requestPermission('notifications').catch(error =>
-        crashReporter.captureError(error),
-      );
-    }
   }
 
   async function confirmRestore(prepared: PreparedRestore): Promise<void> {

@@ -86,7 +86,7 @@ export function MonthCard({
         />
         <Text
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="subtitle"
           isCentered
           style={styles.flexible}

@@ -8,13 +8,8 @@ import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { logCare } from '../../../data/careLog';
 import { addCustomTask } from '../../../data/routineEditing';
 import { updateSettings } from '../../../data/settings';
-import {
-  createDemoServices,
-  loadPlant,
-  openCareTab,
-  pressControl,
-  typeText,
-} from '../testing/careTab';
+import { pressControl, typeText } from '../../../../dev/testing/userActions';
+import { createDemoServices, loadPlant, openCareTab } from '../testing/careTab';
 
 const ROUTINE_BUTTON = /Today’s routine/;
 

@@ -3,13 +3,12 @@ import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { listPlantEventsOnDate } from '../../../data/repositories/careEvents';
 import { updateSettings } from '../../../data/settings';
 import { storedWeatherCache } from '../../../data/weatherCache';
+import { pressControl, typeText } from '../../../../dev/testing/userActions';
 import {
   chooseSubject,
   createDemoServices,
   loadPlant,
   openCareTab,
-  pressControl,
-  typeText,
 } from '../testing/careTab';
 
 const DISTANCE_LABEL = 'Distance from the window';

@@ -2,7 +2,8 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { createAiringWindow } from '../../../data/airingEditing';
-import { openCareTab, pressControl, typeText } from '../testing/careTab';
+import { pressControl, typeText } from '../../../../dev/testing/userActions';
+import { openCareTab } from '../testing/careTab';
 
 let services: FakeServices;
 

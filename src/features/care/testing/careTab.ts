@@ -3,6 +3,7 @@ import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { insertSampleGarden } from '../../../../dev/sampleGardens';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/userActions';
 import { toCalendarDate } from '../../../domain/calendarDate';
 import type { GardenPlant } from '../../../domain/plant';
 import { listPlants } from '../../../data/repositories/plants';
@@ -11,17 +12,6 @@ export async function createDemoServices(now?: string): Promise<FakeServices> {
   const services = await createTestServices({ now });
   await insertSampleGarden(services, 'demo');
   return services;
-}
-
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Renders the app on the Care tab, then presses the button named `buttonName`, if given. */

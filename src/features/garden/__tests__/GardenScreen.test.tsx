@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { insertSampleGarden } from '../../../../dev/sampleGardens';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { emitAppState } from '../../../../dev/testing/emitAppState';
@@ -96,13 +96,13 @@ describe('with two due plants', () => {
 
   it('follows the date on return to the foreground', async () => {
     services.clock.advanceDays(1);
-    await act(async () => emitAppState('active'));
+    await emitAppState('active');
     expect(await screen.findByText('overdue 3 d')).toBeOnTheScreen();
   });
 
   it('links to system settings after the permission is revoked in the background', async () => {
     services.permissions.setStatus('notifications', 'denied');
-    await act(async () => emitAppState('active'));
+    await emitAppState('active');
     await pressButton(/Notifications are off/);
     expect(services.permissions.openSettingsCount).toBe(1);
   });

@@ -1,18 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/userActions';
 import { loadSettings, updateSettings } from '../../../data/settings';
 
 let services: FakeServices;
-
-async function pressControl(
-  role: 'button' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function openFromExplorer(name: RegExp): Promise<void> {
   await renderApp(services);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import {
   type CareInput,
-  isCareLogged,
+  isDuplicateCare,
   updateCareEvent,
 } from '../../../data/careLog';
 import { toCalendarDate } from '../../../domain/calendarDate';
@@ -54,9 +54,9 @@ export function CareEventModal({ plant, event, onClose }: Props): ReactElement {
   });
   const { field: typeField } = useController({ control, name: 'type' });
 
-  const save = handleSubmit(values =>
+  const saveEvent = handleSubmit(values =>
     runWrite(async services => {
-      if (await isCareLogged(services, plant.id, values, event)) {
+      if (await isDuplicateCare(services, plant.id, values, event)) {
         setError('date', { message: t('event.duplicate') });
       } else if (event) {
         await updateCareEvent(services, event, values);
@@ -97,7 +97,7 @@ export function CareEventModal({ plant, event, onClose }: Props): ReactElement {
       <Button
         label={t('common:actions.save')}
         isBusy={formState.isSubmitting}
-        onPress={save}
+        onPress={saveEvent}
       />
     </FormModal>
   );

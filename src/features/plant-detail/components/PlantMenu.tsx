@@ -30,7 +30,7 @@ function ArchiveModal({ plant, onClose }: ModalProps): ReactElement {
   const runWrite = useWrite();
   const { id, nickname } = plant;
 
-  function archive(reason: ArchiveReason): void {
+  function archiveWithReason(reason: ArchiveReason): void {
     runWrite(async services => {
       await archivePlant(services, id, reason);
       showSnackbar({
@@ -47,7 +47,7 @@ function ArchiveModal({ plant, onClose }: ModalProps): ReactElement {
       items={ARCHIVE_REASONS.map(reason => ({
         icon: REASON_ICONS[reason],
         label: t(`common:archiveReasons.${reason}`),
-        onPress: () => archive(reason),
+        onPress: () => archiveWithReason(reason),
       }))}
     />
   );

@@ -22,7 +22,7 @@ export function PostponeModal({ plant, onClose }: Props): ReactElement {
   const today = useToday();
   const [date, setDate] = useState(addDays(today, DEFAULT_POSTPONEMENT_DAYS));
 
-  async function postpone(): Promise<void> {
+  async function confirmPostponement(): Promise<void> {
     if (await postponeWatering(plant, date)) {
       onClose();
     }
@@ -38,7 +38,7 @@ export function PostponeModal({ plant, onClose }: Props): ReactElement {
         maximumDate={addDays(today, NUMBER_LIMITS.intervalDays.max)}
         onChange={setDate}
       />
-      <Button label={t('postpone.confirm')} onPress={postpone} />
+      <Button label={t('postpone.confirm')} onPress={confirmPostponement} />
     </ModalFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
   createTestPlant,
@@ -99,7 +99,7 @@ describe('a new plant', () => {
     const pick = jest
       .spyOn(services.photoPicker, 'pick')
       .mockReturnValue(new Promise(() => {}));
-    await pressButton('Take photo');
+    fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
     await waitFor(() => expect(pick).toHaveBeenCalled());
     screen.unmount();
     await renderApp(services);

@@ -64,7 +64,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     }
   }, [saved]);
 
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     runWrite(async services =>
       setSaved({ result: await save(services, values) }),
     ),
@@ -85,7 +85,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
         <Button
           label={t('actions.save')}
           isBusy={isSubmitting || saved !== null}
-          onPress={submit}
+          onPress={submitForm}
         />
       </KeyboardStickyView>
       <DiscardGuard hasChanges={isDirty && saved === null} />

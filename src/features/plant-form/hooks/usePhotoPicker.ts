@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { PhotoSource } from '../../../services/photos';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -16,6 +16,13 @@ export function usePhotoPicker(target: DraftTarget): PhotoPicker {
   const services = useServices();
   const { getValues } = useFormContext();
   const [failedSource, setFailedSource] = useState<PhotoSource | null>(null);
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
   const reportError = (error: unknown): void =>
     services.crashReporter.captureError(error);
 
@@ -27,6 +34,10 @@ export function usePhotoPicker(target: DraftTarget): PhotoPicker {
     );
     await storedFormDraft.save(services, { target, texts }).catch(reportError);
     const result = await services.photoPicker.pick(source).catch(reportError);
+    if (!isMounted.current) {
+      // Android recreated the activity, and the new tree recovers the draft.
+      return null;
+    }
     await storedFormDraft.remove(services).catch(reportError);
     await services.dataChanges.emit({ scope: 'permissions' });
     setFailedSource(!result || result.status === 'unavailable' ? source : null);

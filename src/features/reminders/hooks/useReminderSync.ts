@@ -4,7 +4,7 @@ import { useToday } from '../../../shared/hooks/useAppState';
 import { useServices } from '../../../shared/hooks/useServices';
 import { syncReminders } from '../syncReminders';
 
-/** Keeps planning out of the time from a tap to its update, and merges a run of taps. */
+/** Keeps planning out of the time from a tap to its update, and merges a run of taps. Timers stop in the background. */
 const DEBOUNCE_MS = 500;
 
 /** Replans at launch, on a new day, after a change, and when the app enters or leaves the foreground. */
@@ -27,7 +27,11 @@ export function useReminderSync(): void {
     }
     function requestSync(): void {
       cancelRequest();
-      timer = setTimeout(syncNow, DEBOUNCE_MS);
+      if (AppState.currentState === 'active') {
+        timer = setTimeout(syncNow, DEBOUNCE_MS);
+      } else {
+        syncNow();
+      }
     }
 
     requestSync();
@@ -40,7 +44,6 @@ export function useReminderSync(): void {
       if (state === 'active') {
         requestSync();
       } else if (timer !== null) {
-        // Timers stop in the background.
         syncNow();
       }
     });

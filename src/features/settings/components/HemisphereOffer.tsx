@@ -14,7 +14,7 @@ import { useUpdateSettings } from '../../../shared/hooks/useWrite';
 import { Button } from '../../../shared/ui/Button';
 import { Grid } from '../../../shared/ui/Grid';
 import { Notice } from '../../../shared/ui/Notice';
-import { useChosenCity } from '../hooks/useChosenCity';
+import { useChosenCity } from '../../../shared/hooks/useChosenCity';
 
 function useIsOfferVisible(): boolean {
   const { device } = useServices();

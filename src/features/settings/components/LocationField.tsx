@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowIcon } from '../../../shared/ui/RowIcon';
-import { useChosenCity } from '../hooks/useChosenCity';
+import { useChosenCity } from '../../../shared/hooks/useChosenCity';
 import { ChoiceField } from './ChoiceField';
 
 function CityRow(): ReactElement {

@@ -4,6 +4,7 @@ import { insertSampleGarden } from '../../../../dev/sampleGardens';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { emitAppState } from '../../../../dev/testing/emitAppState';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/userActions';
 import { loadSettings } from '../../../data/settings';
 import type { Services } from '../../../services';
 
@@ -16,11 +17,6 @@ const HOT_WEATHER = {
 };
 
 let services: FakeServices;
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openReader(): Promise<void> {
   await renderApp(services);

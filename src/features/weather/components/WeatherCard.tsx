@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findCity } from '../../../content/cities';
 import { toCalendarDate } from '../../../domain/calendarDate';
 import {
   getWeatherCondition,
@@ -15,6 +14,7 @@ import {
   useSeason,
   useSetting,
 } from '../../../shared/hooks/useAppState';
+import { useChosenCity } from '../../../shared/hooks/useChosenCity';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useIsLargeText } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme';
@@ -34,7 +34,7 @@ function useLocationName(): string {
   const { t } = useTranslation('weather');
   const language = useLanguage();
   const isManual = useSetting('locationMode') === 'manual';
-  const city = findCity(useSetting('city') ?? '');
+  const city = useChosenCity();
   return isManual && city ? city.name[language] : t('deviceLocation');
 }
 

@@ -1,6 +1,7 @@
-import { type City, findCity } from '../../../content/cities';
+import { type City } from '../../../content/cities';
 import type { Settings } from '../../../data/settings';
 import { useSetting } from '../../../shared/hooks/useAppState';
+import { useChosenCity } from '../../../shared/hooks/useChosenCity';
 import { useRequestPermission } from '../../../shared/hooks/usePermission';
 import { useUpdateSettings } from '../../../shared/hooks/useWrite';
 import { useAppNavigation } from '../../../shared/navigation/routes';
@@ -18,7 +19,7 @@ export function useLocationChoice(): LocationChoice {
   const updateSettings = useUpdateSettings();
   const requestPermission = useRequestPermission();
   const isDeviceSelected = useSetting('locationMode') === 'device';
-  const savedCity = findCity(useSetting('city') ?? '');
+  const savedCity = useChosenCity();
 
   async function saveLocation(changes: Partial<Settings>): Promise<void> {
     // The focus check stops a second tap from also closing the previous screen.

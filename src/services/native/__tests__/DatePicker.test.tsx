@@ -75,6 +75,10 @@ describe('on iOS', () => {
     });
   });
 
+  it('reports the value that it opens on', () => {
+    expect(onChange).toHaveBeenCalledWith(PROPS.value);
+  });
+
   it('reports a change and stays open', () => {
     getPicker().props.onValueChange({}, PICKED_DATE);
     expect(onChange).toHaveBeenCalledWith(PICKED_DATE);

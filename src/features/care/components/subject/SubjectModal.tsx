@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPECIES_IDS } from '../../../../domain/species';
 import { foldText } from '../../../../domain/text';
 import { useActivePlants } from '../../../../shared/hooks/useAppState';
@@ -33,7 +32,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function SubjectModal({
+/** Holds the query inside the modal: a value from outside reaches the input a render late, which breaks pinyin input. */
+function SubjectList({
   subject,
   includesSpecies,
   onSelect,
@@ -69,11 +69,7 @@ export function SubjectModal({
   ].filter(section => section.data.length > 0);
 
   return (
-    <ModalFrame
-      title={t('subject.choose')}
-      isScrollable={false}
-      onClose={onClose}
-    >
+    <>
       {isSearchable && (
         <SearchField
           label={t('subject.search')}
@@ -119,6 +115,19 @@ export function SubjectModal({
           />
         )}
       />
+    </>
+  );
+}
+
+export function SubjectModal(props: Props): ReactElement {
+  const { t } = useTranslation('care');
+  return (
+    <ModalFrame
+      title={t('subject.choose')}
+      isScrollable={false}
+      onClose={props.onClose}
+    >
+      <SubjectList {...props} />
     </ModalFrame>
   );
 }

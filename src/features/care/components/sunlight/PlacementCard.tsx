@@ -27,15 +27,17 @@ function DistanceSlider({ distanceM, onChange }: SliderProps): ReactElement {
   const { t } = useTranslation('care');
   const { colors } = useTheme();
   const step = Math.min(MAX_STEP, Math.round(distanceM * STEPS_PER_METRE));
+  const valueText = t('sunlight.metres', { distance: step / STEPS_PER_METRE });
+  // The native slider does not map `aria-*` props, as `View` does.
   return (
     <Slider
+      accessibilityLabel={t('sunlight.slider')}
+      accessibilityValue={{ text: valueText }}
       aria-label={t('sunlight.slider')}
       aria-valuemin={0}
       aria-valuemax={MAX_STEP}
       aria-valuenow={step}
-      aria-valuetext={t('sunlight.metres', {
-        distance: step / STEPS_PER_METRE,
-      })}
+      aria-valuetext={valueText}
       maximumValue={MAX_STEP}
       step={1}
       value={step}

@@ -1,5 +1,5 @@
-import { type City, findCity } from '../../../content/cities';
-import { useSetting } from '../../../shared/hooks/useAppState';
+import { type City, findCity } from '../../content/cities';
+import { useSetting } from './useAppState';
 
 /** The stored city, in either location mode. */
 export function useChosenCity(): City | null {
