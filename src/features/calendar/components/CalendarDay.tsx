@@ -61,7 +61,8 @@ const DayCell = memo(function DayCellContent({
     >
       <View
         style={[
-          styles.disc,
+          styles.tile,
+          types.length > 0 && styles.tileWithDots,
           isToday && styles.today,
           isSelected && styles.selected,
         ]}
@@ -73,18 +74,19 @@ const DayCell = memo(function DayCellContent({
         >
           {dayNumber}
         </Text>
-      </View>
-      <View style={styles.dots}>
-        {types.map(type => {
-          const color = colors[CARE_STYLES[type].color];
-          const fill = dots[type] === 'filled' && { backgroundColor: color };
-          return (
-            <View
-              key={type}
-              style={[styles.dot, { borderColor: color }, fill]}
-            />
-          );
-        })}
+        <View style={styles.dots}>
+          {types.map(type => {
+            const color =
+              colors[isSelected ? 'onFill' : CARE_STYLES[type].color];
+            const fill = dots[type] === 'filled' && { backgroundColor: color };
+            return (
+              <View
+                key={type}
+                style={[styles.dot, { borderColor: color }, fill]}
+              />
+            );
+          })}
+        </View>
       </View>
     </Touchable>
   );
@@ -109,21 +111,18 @@ export function CalendarDay({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    gap: 2,
-    minHeight: TOUCH_TARGET,
-  },
-  disc: {
+  cell: { alignSelf: 'stretch', minHeight: TOUCH_TARGET, padding: 2 },
+  tile: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    width: 30,
-    height: 30,
-    borderRadius: 15,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
   },
-  today: { borderWidth: 1.5, borderColor: colors.accent },
-  selected: { borderWidth: 0, backgroundColor: colors.primary },
-  dots: { flexDirection: 'row', gap: 1.5 },
+  tileWithDots: { borderColor: colors.raised, backgroundColor: colors.raised },
+  today: { borderColor: colors.accent },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  dots: { flexDirection: 'row', gap: 1.5, height: 9, paddingTop: 1 },
   dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 1.2 },
 }));
