@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { openTab } from '../../../e2e/support/actions';
 import { setNow } from '../../../e2e/support/preview';
 import type { Language } from '../../../src/domain/language';
+import type { Weather } from '../../../src/domain/weather';
 import type { Scene, Translate } from '../types';
 
 const MONSTERA = { en: 'Monstera', zh: '龟背竹' };
@@ -48,6 +49,28 @@ async function answerWizard(page: Page, t: Translate, answerCount: number) {
 async function openWeather(page: Page, t: Translate): Promise<void> {
   await openExplorer(page, t);
   await pressButton(page, t('identify:explorer.weatherTitle'));
+}
+
+function createSkyScene(name: string, readings: Partial<Weather>): Scene {
+  const weather = {
+    tempC: 18,
+    humidityPct: 55,
+    uvIndex: 3,
+    rainChancePct: 20,
+    ...readings,
+  };
+  return {
+    name,
+    query: { scenario: 'demo' },
+    async run(page, t) {
+      await page.evaluate(
+        value =>
+          window.sprigday.services.weatherSource.configure({ weather: value }),
+        weather,
+      );
+      await openWeather(page, t);
+    },
+  };
 }
 
 async function openCachedWeather(page: Page, t: Translate, now: string) {
@@ -129,6 +152,13 @@ const WEATHER_SCENES: Scene[] = [
     query: { scenario: 'demo', now: '2027-01-12T10:00', weather: 'none' },
     run: openWeather,
   },
+  createSkyScene('weather-clear', { tempC: 33, uvIndex: 9, rainChancePct: 0 }),
+  createSkyScene('weather-rain', {
+    humidityPct: 90,
+    uvIndex: 1,
+    rainChancePct: 80,
+  }),
+  createSkyScene('weather-snow', { tempC: -4, uvIndex: 0, rainChancePct: 70 }),
   { name: 'weather-no-plants', run: openWeather },
   {
     name: 'weather-loading',

@@ -5,6 +5,7 @@ const SHARED_DRAWING_COLORS = {
   sunset: '#F28B4B',
   dusk: '#E59B8B',
   night: '#1B2A55',
+  overcast: '#55708C',
   starlight: '#FFFFFF',
   pot: '#D9774B',
   potRim: '#E98F63',

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useIsLargeText } from '../../../shared/hooks/useLayout';
 import { type ColorName, createStyles, RADII } from '../../../shared/theme';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
+import { InfoTile } from '../../../shared/ui/InfoTile';
 import { Column } from '../../../shared/ui/Layout';
 import { Text } from '../../../shared/ui/Text';
 
@@ -11,7 +13,7 @@ interface Props {
   value: string;
 }
 
-/** A stacked figure, narrow enough for three columns on a small phone. */
+/** A stacked figure, narrow enough for three columns on a small phone. Large text has one column of rows. */
 export function ReadingTile({
   icon,
   color,
@@ -19,6 +21,10 @@ export function ReadingTile({
   value,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return <InfoTile icon={icon} color={color} label={label} value={value} />;
+  }
   return (
     <Column accessible gap={2} style={styles.tile}>
       <Icon name={icon} color={color} />

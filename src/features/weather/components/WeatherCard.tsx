@@ -20,10 +20,11 @@ import { useIsLargeText } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/Card';
 import { Grid } from '../../../shared/ui/Grid';
-import { Illustration } from '../../../shared/ui/Illustration';
 import { Column, Row } from '../../../shared/ui/Layout';
 import { Text } from '../../../shared/ui/Text';
+import { getSkyCondition } from '../skyCondition';
 import { ReadingTile } from './ReadingTile';
+import { SkyPicture } from './SkyPicture';
 import { WeatherAttribution } from './WeatherAttribution';
 
 interface Props {
@@ -112,7 +113,7 @@ export function WeatherCard({
             {ageLabel}
           </Text>
         </Column>
-        {!isLargeText && <Illustration name="weather" width={96} />}
+        {!isLargeText && <SkyPicture condition={getSkyCondition(cache)} />}
       </Row>
       <Readings cache={cache} />
       <Column gap={0}>
