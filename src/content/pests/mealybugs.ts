@@ -7,7 +7,7 @@ export const MEALYBUGS: PestGuide = {
   id: 'mealybugs',
   symptom: {
     en: 'White, cottony tufts in leaf joints',
-    zh: '叶腋里有白色棉絮',
+    zh: '叶腋里藏着白色棉絮',
   },
   cause: { en: 'Mealybugs', zh: '粉蚧' },
   explanation: {

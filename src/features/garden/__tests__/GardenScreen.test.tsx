@@ -130,7 +130,7 @@ it.each([
   await insertSampleGarden(services, 'demo');
   await renderApp(services);
   await pressButton('Search plants');
-  await typeText('Name, species or location', query);
+  await typeText('Name, species, room', query);
   expect(listCardNames()).toEqual([expectedName]);
 });
 
