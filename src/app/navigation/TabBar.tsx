@@ -75,13 +75,14 @@ export function TabBar({
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   bar: {
     marginTop: -RADII.bar,
     padding: 8,
     borderTopLeftRadius: RADII.bar,
     borderTopRightRadius: RADII.bar,
     overflow: 'hidden',
+    boxShadow: `0 -1px 6px ${colors.barShadow}`,
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 7 },

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import {
+  SetHasBackButtonContext,
   SnackbarContext,
   type SnackbarMessage,
   SnackbarVisibilityContext,
@@ -15,14 +16,23 @@ export function OverlayProvider({
   children: ReactNode;
 }): ReactElement {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  const [hasBackButton, setHasBackButton] = useState(false);
   return (
     <SnackbarContext value={setMessage}>
       <SnackbarVisibilityContext value={message !== null}>
-        <Portal.Host>
-          <ModalHost>{children}</ModalHost>
-        </Portal.Host>
+        <SetHasBackButtonContext value={setHasBackButton}>
+          <Portal.Host>
+            <ModalHost>{children}</ModalHost>
+          </Portal.Host>
+        </SetHasBackButtonContext>
       </SnackbarVisibilityContext>
-      {message && <TopSnackbar message={message} onChange={setMessage} />}
+      {message && (
+        <TopSnackbar
+          message={message}
+          hasBackButton={hasBackButton}
+          onChange={setMessage}
+        />
+      )}
     </SnackbarContext>
   );
 }

@@ -19,11 +19,16 @@ const DURATION_MS = 6000;
 
 interface Props {
   message: SnackbarMessage;
+  hasBackButton: boolean;
   onChange: (message: null) => void;
 }
 
-/** Lies over the header's title, between its two round buttons, so that it covers no control. */
-export function TopSnackbar({ message, onChange }: Props): ReactElement {
+/** Lies over the header's title, and leaves the Back button and the rightmost button free. */
+export function TopSnackbar({
+  message,
+  hasBackButton,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,6 +49,7 @@ export function TopSnackbar({ message, onChange }: Props): ReactElement {
     <FadeIn
       style={[
         styles.snackbar,
+        hasBackButton && styles.afterBackButton,
         isError && styles.error,
         { top: insets.top + 8 },
       ]}
@@ -71,7 +77,7 @@ export function TopSnackbar({ message, onChange }: Props): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   snackbar: {
     position: 'absolute',
-    left: GUTTER + TOUCH_TARGET + 4,
+    left: GUTTER,
     right: GUTTER + TOUCH_TARGET + 4,
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,6 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.text,
     boxShadow: `0 6px 16px -6px ${colors.backdrop}`,
   },
+  afterBackButton: { left: GUTTER + TOUCH_TARGET + 4 },
   error: { left: GUTTER, right: GUTTER, backgroundColor: colors.overdue },
   text: { flex: 1, paddingLeft: 14, paddingVertical: 8 },
   action: {

@@ -14,6 +14,11 @@ export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export const SnackbarVisibilityContext = createContext(false);
 
+/** The focused screen's header reports whether the snackbar must leave room for a Back button. */
+export const SetHasBackButtonContext = createContext<
+  (hasBackButton: boolean) => void
+>(() => {});
+
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext);
 }

@@ -17,6 +17,8 @@ export const DARK_COLORS = {
   backgroundGlow: '#0E3F31',
   barStart: '#08271F',
   barEnd: '#0F4636',
+  /** Separates a bar from the cards that scroll under it. */
+  barShadow: '#02100C66',
   surface: '#1B4639',
   raised: '#285747',
   /** Tracks and input fields. */
@@ -42,6 +44,7 @@ export const LIGHT_COLORS: Colors = {
   backgroundGlow: '#E6F1EA',
   barStart: '#F9FCFA',
   barEnd: '#F9FCFA',
+  barShadow: '#12382E24',
   surface: '#FFFFFF',
   raised: '#EDF5F0',
   sunken: '#DFEBE4',

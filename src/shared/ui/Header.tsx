@@ -1,8 +1,17 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SnackbarVisibilityContext } from '../hooks/useSnackbar';
+import {
+  SetHasBackButtonContext,
+  SnackbarVisibilityContext,
+} from '../hooks/useSnackbar';
 import { useAppNavigation } from '../navigation/routes';
 import {
   BAR_MAX_FONT_SCALE,
@@ -57,6 +66,15 @@ export function Header({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
+  const setHasBackButton = useContext(SetHasBackButtonContext);
+
+  useFocusEffect(
+    useCallback(
+      () => setHasBackButton(!isTabRoot),
+      [isTabRoot, setHasBackButton],
+    ),
+  );
+
   return (
     <View style={[styles.header, { paddingTop: insets.top + 10 }]}>
       <Gradient shape="horizontal" from={colors.barStart} to={colors.barEnd} />
@@ -85,7 +103,7 @@ export function Header({
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   header: {
     zIndex: 1,
     gap: 6,
@@ -95,6 +113,7 @@ const useStyles = createStyles(() => ({
     borderBottomLeftRadius: RADII.bar,
     borderBottomRightRadius: RADII.bar,
     overflow: 'hidden',
+    boxShadow: `0 1px 6px ${colors.barShadow}`,
   },
   title: { flex: 1 },
   hidden: { opacity: 0 },

@@ -16,8 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Services } from '../../../services';
 import { DiscardGuard } from '../../../shared/forms/discardGuards';
 import { useWrite } from '../../../shared/hooks/useWrite';
-import { createStyles, GUTTER, RADII } from '../../../shared/theme';
+import { createStyles, GUTTER, RADII, useTheme } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/Button';
+import { Gradient } from '../../../shared/ui/Gradient';
 import { ScrollContent, Screen } from '../../../shared/ui/Screen';
 
 const FOOTER_PADDING = 10;
@@ -43,6 +44,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   children,
 }: Props<Input, Output, Result>): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const runWrite = useWrite();
@@ -82,6 +84,11 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
           { paddingBottom: insets.bottom + FOOTER_PADDING },
         ]}
       >
+        <Gradient
+          shape="horizontal"
+          from={colors.barStart}
+          to={colors.barEnd}
+        />
         <Button
           label={t('actions.save')}
           isBusy={isSubmitting || saved !== null}
@@ -99,6 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: GUTTER,
     borderTopLeftRadius: RADII.bar,
     borderTopRightRadius: RADII.bar,
-    backgroundColor: colors.barStart,
+    overflow: 'hidden',
+    boxShadow: `0 -1px 6px ${colors.barShadow}`,
   },
 }));
