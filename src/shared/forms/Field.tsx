@@ -32,7 +32,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Row role="alert" gap={6} style={styles.error}>
+        <Row role="alert" gap={6}>
           <Icon name="alert-circle" size={18} color="danger" />
           <Text variant="caption" color="danger" style={styles.flexible}>
             {error}
@@ -61,6 +61,5 @@ export const useFieldStyles = createStyles(({ colors }) => ({
   },
   activeBox: { borderColor: colors.accent },
   invalidBox: { borderColor: colors.danger },
-  error: { alignItems: 'flex-start' },
   flexible: { flex: 1 },
 }));

@@ -162,5 +162,6 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 14,
+    paddingVertical: 12,
   },
 });

@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../hooks/useLayout';
 import {
   type ColorName,
   createStyles,
@@ -32,6 +33,7 @@ interface Props {
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
+  /** Omitted when large text needs the width. */
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -50,6 +52,7 @@ export function Button({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { fill, text } = VARIANTS[variant];
   return (
     <Touchable
@@ -62,7 +65,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={text} />
+        icon && !isLargeText && <Icon name={icon} size={18} color={text} />
       )}
       <Text variant="label" color={text} isCentered style={styles.label}>
         {label}

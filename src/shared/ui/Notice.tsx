@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsLargeText } from '../hooks/useLayout';
-import { type ColorName, createStyles } from '../theme';
+import type { ColorName } from '../theme';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -23,23 +23,23 @@ export function Notice({
   message,
   children,
 }: Props): ReactElement {
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
     <Card>
-      <Row style={styles.row}>
-        {!isLargeText && <IconDisc name={icon} color={color} size={40} />}
-        <Column gap={2} isFlexible style={styles.text}>
-          {title && <Text variant="subtitle">{title}</Text>}
-          <Text color={title ? 'secondaryText' : 'text'}>{message}</Text>
-        </Column>
-      </Row>
+      <Column gap={8}>
+        <Row>
+          {!isLargeText && <IconDisc name={icon} color={color} size={40} />}
+          <Column isFlexible>
+            {title ? (
+              <Text variant="subtitle">{title}</Text>
+            ) : (
+              <Text>{message}</Text>
+            )}
+          </Column>
+        </Row>
+        {title && <Text color="secondaryText">{message}</Text>}
+      </Column>
       {children}
     </Card>
   );
 }
-
-const useStyles = createStyles(() => ({
-  row: { alignItems: 'flex-start' },
-  text: { alignSelf: 'center' },
-}));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useIsShortScreen } from '../hooks/useLayout';
 import { createStyles, GAP, RADII } from '../theme';
 import { Touchable } from './Touchable';
 
@@ -30,11 +31,18 @@ export function PictureCard({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
+  const minHeight = useIsShortScreen() ? 112 : 190;
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.card, style]}>
       <Body onPress={onPress} style={styles.body}>
-        <View style={aspectRatio ? { aspectRatio } : styles.flexiblePicture}>
+        <View
+          style={
+            aspectRatio
+              ? { aspectRatio }
+              : [styles.flexiblePicture, { minHeight }]
+          }
+        >
           <View style={styles.picture}>{picture}</View>
         </View>
         <View
@@ -56,7 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   body: { flexGrow: 1 },
-  flexiblePicture: { flexGrow: 1, minHeight: 190 },
+  flexiblePicture: { flexGrow: 1 },
   picture: { position: 'absolute', inset: 0 },
   badges: {
     position: 'absolute',

@@ -65,6 +65,7 @@ const useStyles = createStyles(({ colors, typography }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
+    paddingVertical: 8,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useLayout';
 import { type ColorName, createStyles, RADII, useTheme } from '../theme';
 import { Gradient } from './Gradient';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Tick } from './Tick';
+
+/** A stronger wash on the light surface would merge with the screen's background. */
+const WASH_OPACITIES = { dark: 0.16, light: 0.06 };
 
 interface Props extends Omit<ListRowProps, 'style'> {
   /** The colour of the wash. */
@@ -23,8 +27,9 @@ export function TaskTile({
   accessory,
   ...rowProps
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const checkboxProps = isDone !== undefined && {
     role: 'checkbox' as const,
     'aria-checked': isDone,
@@ -36,7 +41,7 @@ export function TaskTile({
         shape="horizontal"
         from={colors[color]}
         to={colors[color]}
-        fromOpacity={0.16}
+        fromOpacity={WASH_OPACITIES[colorScheme]}
         toOpacity={0}
       />
       {handle}
@@ -45,6 +50,7 @@ export function TaskTile({
         {...checkboxProps}
         style={[
           styles.row,
+          isLargeText && styles.largeTextRow,
           handle ? styles.rowAfterHandle : null,
           accessory ? styles.rowBeforeAccessory : null,
         ]}
@@ -63,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   row: { flex: 1, padding: 10, paddingRight: 16 },
+  largeTextRow: { paddingLeft: 16 },
   rowAfterHandle: { paddingLeft: 0 },
   rowBeforeAccessory: { paddingRight: 0 },
 }));

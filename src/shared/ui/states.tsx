@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useLayout';
 import { GAP, GUTTER, useTheme } from '../theme';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -24,9 +25,11 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+  const pictureWidth = (isCompact ? 140 : 220) * (isShortScreen ? 0.7 : 1);
   return (
-    <View style={styles.state}>
-      <Illustration name={illustration} width={isCompact ? 140 : 220} />
+    <View style={[styles.state, isShortScreen && styles.shortState]}>
+      <Illustration name={illustration} width={pictureWidth} />
       <Column gap={4}>
         {title && (
           <Text role="heading" variant="title" isCentered>
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     padding: GUTTER,
   },
+  shortState: { paddingVertical: 0 },
   actions: {
     alignSelf: 'center',
     minWidth: 220,

@@ -58,7 +58,7 @@ function ContentCounts({ prepared }: SummaryProps): ReactElement {
       />
       <InfoTile
         icon="notebook-outline"
-        color="fertilise"
+        color="accent"
         label={t('summary.diaryEntries')}
         value={formatTotal(diaryEntries.length)}
       />

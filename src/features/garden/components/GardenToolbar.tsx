@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSetting } from '../../../shared/hooks/useAppState';
+import { RADII } from '../../../shared/theme';
 import { Chip } from '../../../shared/ui/Chip';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Column, Row } from '../../../shared/ui/Layout';
@@ -22,6 +23,7 @@ function LocationChips({ filter }: { filter: GardenFilter }): ReactElement {
       aria-label={t('locations.label')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.chipViewport}
       contentContainerStyle={styles.chips}
     >
       {[null, ...filter.locations].map(name => (
@@ -96,6 +98,10 @@ export function GardenToolbar({ filter, plantCount }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  chipViewport: {
+    borderTopRightRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
   chips: { gap: 8 },
   searching: { paddingBottom: 8 },
 });

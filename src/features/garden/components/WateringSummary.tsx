@@ -66,6 +66,12 @@ export function WateringSummary({ items, isFiltered }: Props): ReactElement {
 }
 
 const useStyles = createStyles(() => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 10,
+    paddingRight: 12,
+  },
   text: { flex: 1 },
 }));

@@ -21,7 +21,7 @@ function ArchivedPlantTile({ plant }: { plant: Plant }): ReactElement {
   const { archivedAt, archiveReason } = plant;
   return (
     <TaskTile
-      color="secondaryText"
+      color="accent"
       title={plant.nickname}
       detail={joinDetails(
         getSpeciesName(plant),

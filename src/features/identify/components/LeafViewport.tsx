@@ -64,6 +64,9 @@ const useStyles = createStyles(({ colors }) => ({
   viewport: {
     borderRadius: RADII.bar,
     backgroundColor: colors.viewer,
+    outlineWidth: 1,
+    outlineColor: colors.raised,
+    outlineStyle: 'solid',
     overflow: 'hidden',
   },
 }));

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DiaryEntry, Plant } from '../../../domain/plant';
-import { joinDetails } from '../../../i18n/formatters';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { RADII } from '../../../shared/theme';
@@ -38,9 +37,16 @@ export function PhotoTile({ plant, entry, label }: Props): ReactElement {
       <View style={styles.photo}>
         <PlantImage plant={{ speciesId, photoUri: entry.photoUri }} />
       </View>
-      <Text variant="caption" color="secondaryText" isCentered>
-        {joinDetails(label, formatDate(entry.on))}
-      </Text>
+      <View>
+        {label && (
+          <Text variant="captionBold" isCentered>
+            {label}
+          </Text>
+        )}
+        <Text variant="caption" color="secondaryText" isCentered>
+          {formatDate(entry.on)}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { countDaysUntilDue } from '../../../domain/schedule';
 import { joinDetails } from '../../../i18n/formatters';
 import { useScheduleContext } from '../../../shared/hooks/useAppState';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsShortScreen } from '../../../shared/hooks/useLayout';
 import { useWrite } from '../../../shared/hooks/useWrite';
 import { Badge, WateringBadge } from '../../../shared/ui/Badge';
 import { Button } from '../../../shared/ui/Button';
@@ -61,11 +62,12 @@ function ArchiveNote({ plant }: Props): ReactElement {
 export function PlantCard({ plant }: Props): ReactElement {
   const { t } = useTranslation(['plant', 'common']);
   const { getSpeciesName } = useFormatters();
+  const isShortScreen = useIsShortScreen();
   const species = findSpecies(plant.speciesId);
   const knownSafety = species?.petSafe ? 'safe' : 'toxic';
   return (
     <PictureCard
-      aspectRatio={16 / 11}
+      aspectRatio={isShortScreen ? 2 : 16 / 11}
       picture={<PlantImage plant={plant} />}
       badges={<StatusBadge plant={plant} />}
       footer={

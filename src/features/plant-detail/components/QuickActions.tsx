@@ -52,4 +52,6 @@ export function QuickActions({ plant }: { plant: GardenPlant }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: 6 },
+});

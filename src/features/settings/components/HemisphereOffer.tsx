@@ -63,12 +63,12 @@ export function HemisphereOffer(): ReactElement | null {
       })}
     >
       <Grid gap={8}>
+        <Button label={t('hemisphereOffer.accept')} onPress={acceptOffer} />
         <Button
           variant="secondary"
           label={t('hemisphereOffer.dismiss')}
           onPress={() => saveSettings({ isHemisphereOfferDismissed: true })}
         />
-        <Button label={t('hemisphereOffer.accept')} onPress={acceptOffer} />
       </Grid>
     </Notice>
   );

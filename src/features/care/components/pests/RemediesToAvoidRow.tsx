@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REMEDIES_TO_AVOID } from '../../../../content/pests';
 import { useLanguage } from '../../../../shared/hooks/useAppState';
-import { IconDisc } from '../../../../shared/ui/Icon';
-import { Column } from '../../../../shared/ui/Layout';
+import { createStyles, RADII } from '../../../../shared/theme';
+import { Icon, IconDisc } from '../../../../shared/ui/Icon';
+import { Column, Row } from '../../../../shared/ui/Layout';
 import { ModalFrame } from '../../../../shared/ui/ModalFrame';
 import { TaskTile } from '../../../../shared/ui/TaskTile';
 import { Text } from '../../../../shared/ui/Text';
@@ -11,6 +12,7 @@ import { Text } from '../../../../shared/ui/Text';
 export function RemediesToAvoidRow(): ReactElement {
   const { t } = useTranslation('care');
   const language = useLanguage();
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -27,10 +29,13 @@ export function RemediesToAvoidRow(): ReactElement {
           onClose={() => setIsOpen(false)}
         >
           {REMEDIES_TO_AVOID.map(({ id, name, reason }) => (
-            <Column key={id} accessible gap={2}>
-              <Text variant="subtitle" color="danger">
-                {name[language]}
-              </Text>
+            <Column key={id} accessible gap={6} style={styles.remedy}>
+              <Row gap={8}>
+                <Icon name="cancel" color="danger" />
+                <Text variant="subtitle" style={styles.name}>
+                  {name[language]}
+                </Text>
+              </Row>
               <Text color="secondaryText">{reason[language]}</Text>
             </Column>
           ))}
@@ -39,3 +44,12 @@ export function RemediesToAvoidRow(): ReactElement {
     </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  remedy: {
+    padding: 14,
+    borderRadius: RADII.row,
+    backgroundColor: colors.raised,
+  },
+  name: { flex: 1 },
+}));

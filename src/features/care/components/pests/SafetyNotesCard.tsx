@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PestGuide } from '../../../../content/pests';
 import { useLanguage } from '../../../../shared/hooks/useAppState';
 import { Card } from '../../../../shared/ui/Card';
-import { Icon } from '../../../../shared/ui/Icon';
+import { IconDisc } from '../../../../shared/ui/Icon';
 import { Column, Row } from '../../../../shared/ui/Layout';
 import { SectionHeader } from '../../../../shared/ui/SectionHeader';
 import { Text } from '../../../../shared/ui/Text';
@@ -17,14 +17,14 @@ export function SafetyNotesCard({
   const language = useLanguage();
   return (
     <Card>
-      <Row gap={8}>
-        <Icon name="paw" color="fertilise" />
+      <Row>
+        <IconDisc name="paw" color="fertilise" size={40} />
         <Column isFlexible>
           <SectionHeader title={t('pests.safety')} />
         </Column>
       </Row>
       {notes.map(note => (
-        <Text key={note.en} variant="caption">
+        <Text key={note.en} color="secondaryText">
           {note[language]}
         </Text>
       ))}
