@@ -5,6 +5,7 @@ import type { Language } from '../../../src/domain/language';
 import type { Weather } from '../../../src/domain/weather';
 import type { Scene, Translate } from '../types';
 
+const SPIDER_PLANT = { en: 'Spider plant', zh: '吊兰' };
 const MONSTERA = { en: 'Monstera', zh: '龟背竹' };
 
 async function pressButton(page: Page, name: string): Promise<void> {
@@ -114,6 +115,14 @@ const SPECIES_SCENES: Scene[] = [
     },
   },
   { name: 'magnifier', run: openMagnifier },
+  {
+    name: 'magnifier-outer-hotspots',
+    async run(page, t, language) {
+      await openExplorer(page, t);
+      await pressButton(page, SPIDER_PLANT[language]);
+      await pressButton(page, t('identify:detail.magnify'));
+    },
+  },
   {
     name: 'magnifier-tip',
     async run(page, t, language) {

@@ -14,6 +14,9 @@ export const ZOOM_TOLERANCE = 0.05;
 /** The least part of the leaf's height that a short viewport shows at 1×. */
 const MIN_VISIBLE_FRACTION = 0.75;
 
+/** The least distance from a hotspot's centre to the viewport's top or bottom edge at 1×. */
+const HOTSPOT_MARGIN = 20;
+
 interface Size {
   width: number;
   height: number;
@@ -25,12 +28,18 @@ export interface MagnifierLayout {
   viewportHeight: number;
 }
 
-/** Fills the width of `bounds`, unless that would hide more of the leaf than `MIN_VISIBLE_FRACTION` allows. */
+/** Fills the width of `bounds`, unless that would hide more of the leaf than `MIN_VISIBLE_FRACTION` allows, or a hotspot. */
 export function calculateLayout(
-  { widthPx, heightPx }: Pick<LeafPicture, 'widthPx' | 'heightPx'>,
+  { widthPx, heightPx, hotspots }: Omit<LeafPicture, 'image'>,
   bounds: Size,
 ): MagnifierLayout {
-  const maxLeafHeight = bounds.height / MIN_VISIBLE_FRACTION;
+  const maxOffsetFromCentre = Math.max(
+    ...hotspots.map(({ y }) => Math.abs(y - 0.5)),
+  );
+  const maxLeafHeight = Math.min(
+    bounds.height / MIN_VISIBLE_FRACTION,
+    (bounds.height / 2 - HOTSPOT_MARGIN) / maxOffsetFromCentre,
+  );
   const scale = Math.min(bounds.width / widthPx, maxLeafHeight / heightPx);
   const leafSize = { width: widthPx * scale, height: heightPx * scale };
   return { leafSize, viewportHeight: Math.min(leafSize.height, bounds.height) };

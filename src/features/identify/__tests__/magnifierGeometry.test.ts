@@ -4,7 +4,7 @@ import {
   getPreviousZoomStep,
 } from '../magnifierGeometry';
 
-const LEAF = { widthPx: 3000, heightPx: 4000 };
+const LEAF = { widthPx: 3000, heightPx: 4000, hotspots: [{ x: 0.5, y: 0.6 }] };
 
 it('shows the whole leaf in tall bounds', () => {
   expect(calculateLayout(LEAF, { width: 375, height: 600 })).toEqual({
@@ -18,6 +18,14 @@ it('shows three quarters of the leaf in wide bounds', () => {
     leafSize: { width: 375, height: 500 },
     viewportHeight: 375,
   });
+});
+
+it('shrinks the leaf until its outermost hotspot is visible', () => {
+  const leaf = { ...LEAF, hotspots: [{ x: 0.5, y: 0.1 }] };
+
+  const { leafSize } = calculateLayout(leaf, { width: 288, height: 280 });
+
+  expect(leafSize.height).toBeCloseTo(300);
 });
 
 it.each([

@@ -22,7 +22,12 @@ export function LeafViewport({ species, magnifier }: Props): ReactElement {
   const { image, hotspots } = LEAVES[species.id];
   const { zoom, leafSize, viewportHeight } = magnifier;
   return (
-    <View style={[styles.viewport, { height: viewportHeight }]}>
+    <View
+      style={[
+        styles.viewport,
+        { width: leafSize.width, height: viewportHeight },
+      ]}
+    >
       <ResumableZoom
         ref={magnifier.zoomRef}
         minScale={MIN_ZOOM}
@@ -62,6 +67,7 @@ export function LeafViewport({ species, magnifier }: Props): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   viewport: {
+    alignSelf: 'center',
     borderRadius: RADII.bar,
     backgroundColor: colors.viewer,
     outlineWidth: 1,
