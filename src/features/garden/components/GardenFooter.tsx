@@ -53,7 +53,11 @@ export function GardenFooter({
   return (
     <View style={styles.footer}>
       {nextItem && <NextWatering {...nextItem} />}
-      {weather && <WeatherAttribution />}
+      {weather && (
+        <View style={styles.attribution}>
+          <WeatherAttribution />
+        </View>
+      )}
     </View>
   );
 }
@@ -65,5 +69,7 @@ const styles = StyleSheet.create({
     minHeight: FAB_CLEARANCE - 4,
     paddingRight: FAB_CLEARANCE,
   },
+  // The link's touch target is taller than its text.
+  attribution: { marginVertical: -11 },
   text: { flexShrink: 1 },
 });
