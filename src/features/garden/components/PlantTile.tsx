@@ -10,6 +10,7 @@ import {
 } from '../../../shared/hooks/useAppState';
 import { useCareActions } from '../../../shared/hooks/useCareActions';
 import { useFormatters } from '../../../shared/hooks/useFormatters';
+import { useIsShortScreen } from '../../../shared/hooks/useLayout';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { GAP } from '../../../shared/theme';
 import { Badge, WateringBadge } from '../../../shared/ui/Badge';
@@ -57,8 +58,9 @@ function WateringButtons({
   const { logCare, postponeWatering } = useCareActions();
   const today = useToday();
   const isDue = daysUntilWatering <= 0;
+  const isBesideFab = useIsShortScreen() && !isCompact;
   return (
-    <Row isWrapping gap={8}>
+    <Row isWrapping gap={8} style={isBesideFab && styles.buttonsBesideFab}>
       <Button
         variant={isDue ? 'primary' : 'secondary'}
         icon={plant.care.lastWateredOn === today ? 'check' : 'water'}
@@ -123,5 +125,6 @@ const styles = StyleSheet.create({
   tile: { marginRight: GAP },
   compactTile: { marginBottom: GAP - 4 },
   card: { flexGrow: 1 },
-  button: { flexGrow: 1 },
+  buttonsBesideFab: { paddingRight: 28 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
 });
