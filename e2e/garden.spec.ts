@@ -86,6 +86,22 @@ test('a first plant takes two taps and typing', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Fern A' })).toBeVisible();
 });
 
+test('Back from a plant that the wizard added leads to the Garden', async ({
+  page,
+}) => {
+  await openApp(page);
+  await getButton(page, 'Find my plant').click();
+  for (const name of [/East/, /Under 5/, /^Yes/]) {
+    await page.getByRole('radio', { name }).click();
+  }
+  await getButton(page, 'Add to my garden').first().click();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Fern A');
+  await getButton(page, 'Save').click();
+  await page.getByText('Next watering').waitFor();
+  await getButton(page, /^Back$/).click();
+  await expect(getButton(page, /Fern A.*water today/)).toBeVisible();
+});
+
 test('one tap waters all due plants, and a restart keeps it', async ({
   page,
 }) => {

@@ -22,11 +22,16 @@ AppState.addEventListener = (type, listener) => {
 // Screens read the database before they render, which can exceed the default 1 s under load.
 configure({ asyncUtilTimeout: 10_000 });
 
+/** The DOM's types declare a timer as a number. */
+function unrefTimer(timer: unknown): NodeJS.Timeout {
+  return (timer as NodeJS.Timeout).unref();
+}
+
 // A query's garbage collection timer can outlive the tree, and must not keep Jest running.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout: (callback, delay) => unrefTimer(setTimeout(callback, delay)),
   clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  setInterval: (callback, delay) => unrefTimer(setInterval(callback, delay)),
   clearInterval: timer => clearInterval(timer),
 });
 

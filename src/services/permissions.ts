@@ -1,8 +1,5 @@
 export type PermissionName =
-  | 'notifications'
-  | 'camera'
-  | 'photoLibrary'
-  | 'location';
+  'notifications' | 'camera' | 'photoLibrary' | 'location';
 
 /** `undetermined` means that the user has not been asked yet. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

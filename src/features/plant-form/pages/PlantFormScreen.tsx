@@ -49,9 +49,14 @@ export function PlantFormScreen({
   }
 
   function openNewPlant(plantId: string): void {
+    // Whatever opened the form, Back from the new plant leads to the unfiltered Garden.
+    const routes = [
+      { name: 'Garden' },
+      { name: 'PlantDetail', params: { plantId } },
+    ];
     navigation.popTo('Tabs', {
       screen: 'GardenTab',
-      params: { screen: 'PlantDetail', params: { plantId }, initial: false },
+      params: { state: { routes } },
     });
   }
 
