@@ -1,12 +1,12 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { DatePickerProps } from '../datePicker';
 
 /** Opens once for each mode. The library's own component reopens whenever a callback changes. */
-function AndroidDatePicker(props: DatePickerProps) {
+function AndroidDatePicker(props: DatePickerProps): null {
   const latestProps = useRef(props);
   useEffect(() => {
     latestProps.current = props;
@@ -45,7 +45,7 @@ function AndroidDatePicker(props: DatePickerProps) {
   return null;
 }
 
-function IosDatePicker(props: DatePickerProps) {
+function IosDatePicker(props: DatePickerProps): ReactElement {
   // The spinner reports only movement, so an empty field could never take the value that it opens on.
   const reportInitialValue = useEffectEvent(() => props.onChange(props.value));
   useEffect(() => {
@@ -69,7 +69,7 @@ function IosDatePicker(props: DatePickerProps) {
   );
 }
 
-export function DatePicker(props: DatePickerProps) {
+export function DatePicker(props: DatePickerProps): ReactElement {
   return Platform.OS === 'android' ? (
     <AndroidDatePicker {...props} />
   ) : (
