@@ -1,11 +1,9 @@
 import { createContext, memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { CARE_TYPES } from '../../../domain/plant';
 import { useToday } from '../../../shared/hooks/useAppState';
-import { useFormatters } from '../../../shared/hooks/useFormatters';
 import { useRequiredContext } from '../../../shared/hooks/useRequiredContext';
 import {
   BAR_MAX_FONT_SCALE,
@@ -16,18 +14,21 @@ import {
 import { CARE_STYLES } from '../../../shared/ui/careStyles';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
+import type { FormatDayLabel } from '../hooks/useDayLabel';
 import type { DayDots } from '../hooks/useMonthDots';
 
 interface Month {
   dotsByDate: Record<CalendarDate, DayDots>;
   selectedDate: CalendarDate;
   onSelect: (date: CalendarDate) => void;
+  formatLabel: FormatDayLabel;
 }
 
 export const MonthContext = createContext<Month | null>(null);
 
 /** The dots are separate props, so that a day re-renders only when it changes. */
-interface DayCellProps extends DayDots, Pick<Month, 'onSelect'> {
+interface DayCellProps
+  extends DayDots, Pick<Month, 'onSelect' | 'formatLabel'> {
   date: CalendarDate;
   dayNumber: number;
   isSelected: boolean;
@@ -38,24 +39,18 @@ const DayCell = memo(function DayCellContent({
   dayNumber,
   isSelected,
   onSelect,
+  formatLabel,
   ...dots
 }: DayCellProps) {
-  const { t } = useTranslation('calendar');
-  const { formatDate } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
   const isToday = date === useToday();
   const types = CARE_TYPES.filter(type => dots[type]);
-  const dotLabels = types.map(type =>
-    dots[type] === 'hollow'
-      ? t('projectedType', { type: t(`types.${type}`) })
-      : t(`types.${type}`),
-  );
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[formatDate(date, 'weekdayLong'), ...dotLabels].join(', ')}
+      aria-label={formatLabel(date, dots)}
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
@@ -97,7 +92,7 @@ export function CalendarDay({
 }: {
   date?: DateData;
 }): ReactElement | null {
-  const { dotsByDate, selectedDate, onSelect } =
+  const { dotsByDate, selectedDate, onSelect, formatLabel } =
     useRequiredContext(MonthContext);
   return date ? (
     <DayCell
@@ -106,6 +101,7 @@ export function CalendarDay({
       dayNumber={date.day}
       isSelected={date.dateString === selectedDate}
       onSelect={onSelect}
+      formatLabel={formatLabel}
     />
   ) : null;
 }

@@ -15,6 +15,7 @@ import { Card } from '../../../shared/ui/Card';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Layout';
 import { Text } from '../../../shared/ui/Text';
+import { useDayLabel } from '../hooks/useDayLabel';
 import { useMonthDots } from '../hooks/useMonthDots';
 import { CalendarDay, MonthContext } from './CalendarDay';
 
@@ -66,9 +67,10 @@ export function MonthCard({
   const styles = useStyles();
   const currentMonthStart = getMonthStart(useToday());
   const dotsByDate = useMonthDots(monthStart, calendar);
+  const formatLabel = useDayLabel();
   const month = useMemo(
-    () => ({ dotsByDate, selectedDate, onSelect }),
-    [dotsByDate, selectedDate, onSelect],
+    () => ({ dotsByDate, selectedDate, onSelect, formatLabel }),
+    [dotsByDate, selectedDate, onSelect, formatLabel],
   );
 
   function moveMonth(monthCount: number): void {
