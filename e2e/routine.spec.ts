@@ -23,6 +23,17 @@ function getTitlesByPosition(page: Page): Promise<string[]> {
   );
 }
 
+/** The grid ignores a touch until it has measured its rows and positioned them absolutely. */
+async function waitForGridLayout(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const handle = document.querySelector('[data-testid="drag-handle"]');
+    const firstRow = handle?.closest('[style*="position: absolute"]');
+    return (
+      firstRow?.querySelectorAll('[data-testid="drag-handle"]').length === 1
+    );
+  });
+}
+
 /** Holds the handle of the task at `index` and moves it to `targetY`, without releasing it. */
 async function dragTask(
   page: Page,
@@ -30,6 +41,7 @@ async function dragTask(
   targetY: number,
 ): Promise<void> {
   const handle = page.getByTestId('drag-handle').nth(index);
+  await waitForGridLayout(page);
   await handle.hover();
   const { x, width } = (await handle.boundingBox())!;
   await page.mouse.down();
