@@ -10,7 +10,10 @@ import {
   test,
 } from './support';
 
-async function press(page: Page, name: string | RegExp): Promise<void> {
+async function pressExactButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
@@ -18,7 +21,7 @@ async function press(page: Page, name: string | RegExp): Promise<void> {
 async function shareFile(page: Page, action: RegExp): Promise<string> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    press(page, action),
+    pressExactButton(page, action),
   ]);
   const path = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(path);
@@ -27,14 +30,14 @@ async function shareFile(page: Page, action: RegExp): Promise<string> {
 
 /** Starts and ends on the Garden. Omits `exportedAt`, so that two exports can be compared. */
 async function readExport(page: Page): Promise<Record<string, unknown>> {
-  await press(page, 'Settings');
+  await pressExactButton(page, 'Settings');
   const path = await shareFile(page, /^Export data/);
-  await press(page, 'Back');
+  await pressExactButton(page, 'Back');
   return { ...JSON.parse(fs.readFileSync(path, 'utf8')), exportedAt: null };
 }
 
 function chooseBackup(page: Page, path: string): Promise<void> {
-  return chooseFile(page, () => press(page, /^Restore/), path);
+  return chooseFile(page, () => pressExactButton(page, /^Restore/), path);
 }
 
 function listPhotoFiles(page: Page): Promise<string[]> {
@@ -49,13 +52,13 @@ test('acceptance 11: deleting a plant removes its timeline, also from the export
 }) => {
   await openApp(page);
   await addPlant(page, 'Fern A');
-  await press(page, /^Watered/);
-  await press(page, /^Fertilised/);
-  await press(page, 'Diary entry');
+  await pressExactButton(page, /^Watered/);
+  await pressExactButton(page, /^Fertilised/);
+  await pressExactButton(page, 'Diary entry');
   await page.getByRole('textbox', { name: 'What’s new?' }).fill('A new frond');
-  await press(page, 'Save');
+  await pressExactButton(page, 'Save');
   await expect(page.getByText('Diary entry saved')).toBeVisible();
-  await press(page, 'Back');
+  await pressExactButton(page, 'Back');
   expect(await readExport(page)).toMatchObject({
     plants: [{ nickname: 'Fern A' }],
     careEvents: [{ type: 'water' }, { type: 'fertilise' }],
@@ -64,9 +67,9 @@ test('acceptance 11: deleting a plant removes its timeline, also from the export
 
   await page.getByText('Fern A', { exact: true }).click();
   await expect(page.getByText('A new frond')).toBeVisible();
-  await press(page, 'Plant options');
+  await pressExactButton(page, 'Plant options');
   await page.getByText('Delete plant').click();
-  await press(page, 'Delete');
+  await pressExactButton(page, 'Delete');
 
   await expect(page.getByText('No plants yet')).toBeVisible();
   await expect(page.getByText('A new frond')).toHaveCount(0);
@@ -88,14 +91,14 @@ test('a backup brings back the data and photos after an erase and a restart', as
   const expectedExport = await readExport(page);
   const expectedPhotos = await listPhotoFiles(page);
 
-  await press(page, 'Settings');
+  await pressExactButton(page, 'Settings');
   const backupPath = await shareFile(page, /^Back up with photos/);
-  await press(page, /^Erase all data/);
-  await press(page, 'Erase everything');
+  await pressExactButton(page, /^Erase all data/);
+  await pressExactButton(page, 'Erase everything');
   await expect(page.getByText('No plants yet')).toBeVisible();
-  await press(page, 'Settings');
+  await pressExactButton(page, 'Settings');
   await chooseBackup(page, backupPath);
-  await press(page, 'Restore my garden');
+  await pressExactButton(page, 'Restore my garden');
   await expect(page.getByText('Your garden is restored')).toBeVisible();
   await restartApp(page);
 
@@ -108,14 +111,14 @@ test('an export made in Chinese restores on a phone in English', async ({
   browser,
 }) => {
   await openApp(page, { scenario: 'demo', language: 'zh' });
-  await press(page, '设置');
+  await pressExactButton(page, '设置');
   const exportPath = await shareFile(page, /^导出数据/);
 
   const newPhone = await browser.newPage();
   await openApp(newPhone);
-  await press(newPhone, 'Settings');
+  await pressExactButton(newPhone, 'Settings');
   await chooseBackup(newPhone, exportPath);
-  await press(newPhone, 'Restore my garden');
+  await pressExactButton(newPhone, 'Restore my garden');
 
   await expect(newPhone.getByText('花园已恢复')).toBeVisible();
   await expect(newPhone.getByText('大龟', { exact: true })).toBeVisible();
@@ -125,7 +128,7 @@ test('an export made in Chinese restores on a phone in English', async ({
 test('a truncated backup is refused and the garden stays', async ({ page }) => {
   await openApp(page, { scenario: 'demo' });
   const expectedExport = await readExport(page);
-  await press(page, 'Settings');
+  await pressExactButton(page, 'Settings');
   const backupPath = await shareFile(page, /^Back up with photos/);
   fs.truncateSync(backupPath, 5000);
 
@@ -142,9 +145,9 @@ test('no screen keeps a plant after an erase', async ({ page }) => {
   await openTab(page, 'Care');
   await expect(page.getByText('Water Big Moss')).toBeVisible();
 
-  await press(page, 'Settings');
-  await press(page, /^Erase all data/);
-  await press(page, 'Erase everything');
+  await pressExactButton(page, 'Settings');
+  await pressExactButton(page, /^Erase all data/);
+  await pressExactButton(page, 'Erase everything');
 
   await expect(page.getByText('No plants yet')).toBeVisible();
   await openTab(page, 'Care');

@@ -14,7 +14,7 @@ async function showCard(page: Page, t: Translate): Promise<void> {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-function press(page: Page, text: string): Promise<void> {
+function pressText(page: Page, text: string): Promise<void> {
   return page.getByText(text, { exact: true }).click();
 }
 
@@ -32,7 +32,7 @@ async function chooseExport(
       ),
     edit(fs.readFileSync(EXPORT_PATH, 'utf8')),
   );
-  await press(page, t('backup:restore.title'));
+  await pressText(page, t('backup:restore.title'));
   await page.getByRole('dialog').waitFor();
 }
 
@@ -55,7 +55,7 @@ export const BACKUP_SCENES: Scene[] = [
     async run(page, t) {
       await showCard(page, t);
       await suspendMethod(page, 'archive', 'create');
-      await press(page, t('backup:archive.title'));
+      await pressText(page, t('backup:archive.title'));
       await page.getByText('50%').waitFor();
     },
   },
@@ -68,7 +68,7 @@ export const BACKUP_SCENES: Scene[] = [
         const { fileSystem } = window.sprigday.services;
         return fileSystem.remove(`${fileSystem.documentDirectory}/photos`);
       });
-      await press(page, t('backup:archive.title'));
+      await pressText(page, t('backup:archive.title'));
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -79,7 +79,7 @@ export const BACKUP_SCENES: Scene[] = [
       await page.evaluate(
         'window.sprigday.services.fileSystem.getSizeBytes = async () => 6e7; null',
       );
-      await press(page, t('backup:export.title'));
+      await pressText(page, t('backup:export.title'));
       await page.getByRole('dialog').waitFor();
     },
   },
@@ -94,7 +94,7 @@ export const BACKUP_SCENES: Scene[] = [
     async run(page, t) {
       await chooseExport(page, t);
       await suspendMethod(page, 'keyValueStore', 'removeItem');
-      await press(page, t('backup:summary.restore'));
+      await pressText(page, t('backup:summary.restore'));
       await page.getByRole('progressbar').waitFor();
     },
   },
@@ -105,7 +105,7 @@ export const BACKUP_SCENES: Scene[] = [
       await page.evaluate(() =>
         window.sprigday.services.database.failNext('INSERT INTO plants'),
       );
-      await press(page, t('backup:summary.restore'));
+      await pressText(page, t('backup:summary.restore'));
       await page.getByText(t('backup:restore.failed')).waitFor();
     },
   },
@@ -123,7 +123,7 @@ export const BACKUP_SCENES: Scene[] = [
     query: DEMO,
     async run(page, t) {
       await showCard(page, t);
-      await press(page, t('backup:erase.title'));
+      await pressText(page, t('backup:erase.title'));
     },
   },
   {
@@ -131,8 +131,8 @@ export const BACKUP_SCENES: Scene[] = [
     async run(page, t) {
       await showCard(page, t);
       await suspendMethod(page, 'keyValueStore', 'clear');
-      await press(page, t('backup:erase.title'));
-      await press(page, t('backup:erase.confirm'));
+      await pressText(page, t('backup:erase.title'));
+      await pressText(page, t('backup:erase.confirm'));
     },
   },
   {
@@ -140,8 +140,8 @@ export const BACKUP_SCENES: Scene[] = [
     query: DEMO,
     async run(page, t) {
       await showCard(page, t);
-      await press(page, t('backup:erase.title'));
-      await press(page, t('backup:erase.confirm'));
+      await pressText(page, t('backup:erase.title'));
+      await pressText(page, t('backup:erase.confirm'));
       await page.getByRole('alert').waitFor();
     },
   },

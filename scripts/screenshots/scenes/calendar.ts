@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../../../e2e/support/actions';
 import type { Scene, Translate } from '../types';
-import { pressButton } from './gardenSteps';
 
 const DEMO = { scenario: 'demo' } as const;
 

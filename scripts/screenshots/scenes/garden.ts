@@ -1,5 +1,6 @@
+import { pressButton } from '../../../e2e/support/actions';
 import type { Scene } from '../types';
-import { openDemoPlant, pressButton } from './gardenSteps';
+import { openDemoPlant } from './gardenSteps';
 
 const DEMO = { scenario: 'demo' } as const;
 

@@ -8,10 +8,6 @@ const DEMO_NICKNAMES = {
   archived: { en: 'Fernando', zh: '卷卷' },
 };
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
-
 export async function openDemoPlant(
   page: Page,
   language: Language,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../../../e2e/support/actions';
 import type { Scene, Translate } from '../types';
-import { openDemoPlant, pressButton, scrollToText } from './gardenSteps';
+import { openDemoPlant, scrollToText } from './gardenSteps';
 
 const DEMO = { scenario: 'demo' } as const;
 

@@ -19,7 +19,7 @@ const RENAMED_JSON = editExport(
 
 let services: FakeServices;
 
-async function press(label: string): Promise<void> {
+async function pressByText(label: string): Promise<void> {
   const element = await screen.findByText(label);
   // The handler's promise is not returned: it stays pending while an operation runs.
   await act(async () => {
@@ -34,7 +34,7 @@ async function openSettings(existingServices?: FakeServices): Promise<void> {
 
 async function chooseFile(contents: string): Promise<void> {
   services.documentPicker.setNextDocument('garden.json', contents);
-  await press('Restore');
+  await pressByText('Restore');
 }
 
 async function expectSharedFile(name: string, mimeType: string): Promise<void> {
@@ -47,12 +47,12 @@ describe('with a garden', () => {
   beforeEach(async () => openSettings(await createVersion1Services()));
 
   it('shares the JSON export', async () => {
-    await press('Export data');
+    await pressByText('Export data');
     await expectSharedFile('sprigday-2027-04-12.json', 'application/json');
   });
 
   it('shares the backup with photos', async () => {
-    await press('Back up with photos');
+    await pressByText('Back up with photos');
     await expectSharedFile('sprigday-2027-04-12.zip', 'application/zip');
   });
 
@@ -63,7 +63,7 @@ describe('with a garden', () => {
         onProgress(0.5);
         return new Promise(() => {});
       });
-    await press('Back up with photos');
+    await pressByText('Back up with photos');
     await waitFor(() =>
       expect(
         screen.getByRole('progressbar', { name: 'Packing your garden…' }),
@@ -73,9 +73,9 @@ describe('with a garden', () => {
 
   it('shares a backup that lacks a photo after saying so', async () => {
     await services.fileSystem.remove(getPhotoPath(services, 'leaf.jpg'));
-    await press('Back up with photos');
+    await pressByText('Back up with photos');
     expect(await screen.findByText('1 photo is missing')).toBeOnTheScreen();
-    await press('Share backup');
+    await pressByText('Share backup');
     await expectSharedFile('sprigday-2027-04-12.zip', 'application/zip');
   });
 
@@ -83,13 +83,13 @@ describe('with a garden', () => {
     jest
       .spyOn(services.fileSystem, 'getSizeBytes')
       .mockResolvedValue(FILE_LIMITS.jsonBytes + 1);
-    await press('Export data');
+    await pressByText('Export data');
     expect(await screen.findByText(/larger than the 50 MB/)).toBeOnTheScreen();
   });
 
   it('shows a failed export', async () => {
     services.fileSystem.failNext('appendText');
-    await press('Export data');
+    await pressByText('Export data');
     expect(await screen.findByText(/couldn’t be made/)).toBeOnTheScreen();
   });
 
@@ -101,20 +101,20 @@ describe('with a garden', () => {
   it('changes nothing when the restore is cancelled', async () => {
     const expectedData = await readStoredData(services);
     await chooseFile(RENAMED_JSON);
-    await press('Cancel');
+    await pressByText('Cancel');
     expect(await readStoredData(services)).toEqual(expectedData);
   });
 
   it('shows the restored plants on the Garden', async () => {
     await chooseFile(RENAMED_JSON);
-    await press('Replace my data');
+    await pressByText('Replace my data');
     expect(await screen.findByText('Restored Moss')).toBeOnTheScreen();
     expect(screen.queryByText('Big Moss')).toBeNull();
   });
 
   it('confirms the restore in the restored language', async () => {
     await chooseFile(editExport(root => (root.settings.language = 'zh')));
-    await press('Replace my data');
+    await pressByText('Replace my data');
     expect(await screen.findByText('花园已恢复')).toBeOnTheScreen();
   });
 
@@ -134,27 +134,27 @@ describe('with a garden', () => {
   it('shows a failed restore', async () => {
     await chooseFile(RENAMED_JSON);
     services.database.failNext('INSERT INTO care_events');
-    await press('Replace my data');
+    await pressByText('Replace my data');
     expect(await screen.findByText(/garden is as it was/)).toBeOnTheScreen();
   });
 
   it('erases nothing before the confirmation', async () => {
-    await press('Erase all data');
-    await press('Cancel');
+    await pressByText('Erase all data');
+    await pressByText('Cancel');
     expect((await readStoredData(services)).tables.plants).toHaveLength(3);
   });
 
   it('lands on the empty Garden after an erase', async () => {
-    await press('Erase all data');
-    await press('Erase everything');
+    await pressByText('Erase all data');
+    await pressByText('Erase everything');
     await screen.findByText('All data erased');
     expect(screen.getByText('No plants yet')).toBeOnTheScreen();
   });
 
   it('shows a failed erase', async () => {
     services.keyValueStore.failNext('clear');
-    await press('Erase all data');
-    await press('Erase everything');
+    await pressByText('Erase all data');
+    await pressByText('Erase everything');
     expect(
       await screen.findByText(/Not everything could be erased/),
     ).toBeOnTheScreen();
@@ -172,14 +172,14 @@ describe('on a new phone', () => {
   });
 
   it('asks for the notification permission after the restore', async () => {
-    await press('Restore my garden');
+    await pressByText('Restore my garden');
     await waitFor(() =>
       expect(services.permissions.requests).toContain('notifications'),
     );
   });
 
   it('plans the reminders of the restored plants', async () => {
-    await press('Restore my garden');
+    await pressByText('Restore my garden');
     await waitFor(() =>
       expect(services.notifications.getScheduled()).not.toEqual([]),
     );

@@ -2,7 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addDays } from '../../../domain/calendarDate';
-import { DEFAULT_POSTPONEMENT_DAYS, isCareDue } from '../../../domain/schedule';
+import {
+  DEFAULT_POSTPONEMENT_DAYS,
+  isCareDue,
+  isLoggedOn,
+} from '../../../domain/schedule';
 import { joinDetails } from '../../../i18n/formatters';
 import {
   useScheduleContext,
@@ -63,7 +67,7 @@ function WateringButtons({
     <Row isWrapping gap={8} style={isBesideFab && styles.buttonsBesideFab}>
       <Button
         variant={isDue ? 'primary' : 'secondary'}
-        icon={plant.care.lastWateredOn === today ? 'check' : 'water'}
+        icon={isLoggedOn('water', plant.care, today) ? 'check' : 'water'}
         label={t('care.done.water')}
         accessibilityLabel={`${t('care.done.water')}, ${plant.nickname}`}
         onPress={() => logCare(plant, { type: 'water' })}

@@ -4,7 +4,7 @@ import { useToday } from '../../../shared/hooks/useAppState';
 import { useServices } from '../../../shared/hooks/useServices';
 import { syncReminders } from '../syncReminders';
 
-/** Keeps planning out of the time from a tap to its update, and merges a run of taps. Timers stop in the background. */
+/** Keeps planning out of the time from a tap to its update, and merges a run of taps. */
 const DEBOUNCE_MS = 500;
 
 /** Replans at launch, on a new day, after a change, and when the app enters or leaves the foreground. */
@@ -27,6 +27,7 @@ export function useReminderSync(): void {
     }
     function requestSync(): void {
       cancelRequest();
+      // Timers stop in the background.
       if (AppState.currentState === 'active') {
         timer = setTimeout(syncNow, DEBOUNCE_MS);
       } else {
