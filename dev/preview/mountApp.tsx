@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { App } from '../../src/app/App';
 import { subscribeToReminderEvents } from '../../src/features/reminders';
 import { i18n } from '../../src/i18n';
@@ -7,6 +8,8 @@ import { filterRendererWarnings } from './browser/rendererWarnings';
 import { createPreviewControls } from './controls';
 import { createPreviewServices } from './createPreviewServices';
 import { applyPresets } from './presets';
+
+const INTERACTION_DEADLINE_MS = 100;
 
 /** `insets` is `top,bottom` in pixels. */
 function applyInsets(insets: string): void {
@@ -29,6 +32,9 @@ function setDocumentLanguage(language: string): void {
 export async function mountApp(container: HTMLElement): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   filterRendererWarnings();
+  // With a deadline, lists add rows on a timer, as on the phone. Without one they wait for an idle
+  // callback, which the browser can withhold.
+  InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
   i18n.on('languageChanged', setDocumentLanguage);
   applyInsets(parameters.get('insets') ?? '0,0');
   applyFontScale(Number(parameters.get('fontScale') ?? 1));
